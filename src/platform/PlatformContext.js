@@ -48,7 +48,7 @@ import { createContext, useContext } from 'react';
 /**
  * @typedef {object} SharedFile
  * @property {string} fileName With its extension.
- * @property {string} mimeType
+ * @property {string} mimeType Without parameters such as charset.
  * @property {string} base64
  */
 

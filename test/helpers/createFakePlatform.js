@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import { Image, View } from 'react-native';
 
 // A grey JPEG of one pixel.
