@@ -1,5 +1,6 @@
 // notifee is archived upstream, so this is the only module that imports it.
 import notifee, {
+  AlarmType,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -67,7 +68,13 @@ function scheduleNotification({ id, title, body, timestamp }) {
       },
       ios: { sound: 'default' },
     },
-    { type: TriggerType.TIMESTAMP, timestamp },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      // Unlike notifee's default it fires during Doze, and being inexact it
+      // needs no SCHEDULE_EXACT_ALARM permission.
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    },
   );
 }
 
