@@ -1,3 +1,6 @@
+// A validator returns null or a violation: { code, field, values? }. The text
+// for each code is in domain/locales, for the forms and the server alike.
+
 export * from './chat/index.js';
 export * from './contracts/index.js';
 export * from './deposit/index.js';
@@ -8,6 +11,7 @@ export * from './payments/index.js';
 export * from './prices/index.js';
 export * from './readings/index.js';
 export * from './rewards/index.js';
+export * from './text/email.js';
 export * from './text/format.js';
 export * from './text/parseDecimalInput.js';
 export * from './time/berlinTime.js';

@@ -1,1 +1,3 @@
-export {};
+export * from './depositHistory.js';
+export * from './depositLimits.js';
+export * from './forecast.js';

@@ -5,6 +5,8 @@ import { countDays, countDaysInMonth, splitByMonth } from '../time/calendar.js';
 // Their product is a whole number of 0.000001 ct (microCt), so sums of energy
 // cost are exact and are rounded once, when they become euros.
 
+export const MICRO_CT_PER_EUR = 100_000_000;
+
 /** Rounds half up, away from zero. amountEur is a number, string or Big. */
 export function roundToCent(amountEur) {
   // Adding 0 turns -0 into 0.
@@ -35,9 +37,11 @@ export function calculateEnergyCostMicroCt(energyWh, priceCt) {
   return energyWh * toMilliCt(priceCt);
 }
 
-/** Converts microCt to euros, rounded half up to the cent. */
+/** Converts microCt to euros, rounded half up, away from zero, to the cent. */
 export function roundMicroCtToEur(costMicroCt) {
-  return roundToCent(new Big(costMicroCt).times('1e-8'));
+  const costCt = Math.round(Math.abs(costMicroCt) / 1_000_000);
+  // Subtracting from 0 avoids -0.
+  return (costMicroCt < 0 ? 0 - costCt : costCt) / 100;
 }
 
 // The least common multiple of 28, 29, 30 and 31: a day of any month is a

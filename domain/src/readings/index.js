@@ -1,1 +1,2 @@
-export {};
+export * from './readingRequest.js';
+export * from './readingRules.js';

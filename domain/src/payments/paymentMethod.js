@@ -1,0 +1,69 @@
+import { isSEPACountry, isValidIBAN } from 'ibantools';
+
+/** An IBAN in upper case and without spaces or hyphens. */
+export function normalizeIban(text) {
+  return text.replace(/[\s-]/g, '').toUpperCase();
+}
+
+/** A violation unless text is the IBAN of an account in the SEPA area. */
+export function validateIban(text) {
+  const iban = normalizeIban(text);
+  if (!isValidIBAN(iban)) {
+    return { code: 'IBAN_INVALID', field: 'iban' };
+  }
+  return isSEPACountry(iban.slice(0, 2))
+    ? null
+    : { code: 'IBAN_OUTSIDE_SEPA', field: 'iban' };
+}
+
+/** A card number without spaces or hyphens. */
+export function normalizeCardNumber(text) {
+  return text.replace(/[\s-]/g, '');
+}
+
+function hasLuhnChecksum(digits) {
+  const checksum = [...digits].reverse().reduce((sum, digit, index) => {
+    const weighted = Number(digit) * (index % 2 === 0 ? 1 : 2);
+    return sum + (weighted > 9 ? weighted - 9 : weighted);
+  }, 0);
+  return checksum % 10 === 0;
+}
+
+/** A violation unless text has the length and check digit of a card number. */
+export function validateCardNumber(text) {
+  const digits = normalizeCardNumber(text);
+  return /^\d{12,19}$/.test(digits) && hasLuhnChecksum(digits)
+    ? null
+    : { code: 'CARD_NUMBER_INVALID', field: 'cardNumber' };
+}
+
+/** A violation unless expiry is 'MM/YY' and not before today's month. */
+export function validateCardExpiry(expiry, today) {
+  const match = /^(0[1-9]|1[0-2])\/(\d\d)$/.exec(expiry);
+  if (!match) {
+    return { code: 'CARD_EXPIRY_INVALID', field: 'expiry' };
+  }
+  const [, month, year] = match;
+  return `20${year}-${month}` < today.slice(0, 7)
+    ? { code: 'CARD_EXPIRED', field: 'expiry' }
+    : null;
+}
+
+/** A violation unless cvc has three or four digits. */
+export function validateCardCvc(cvc) {
+  return /^\d{3,4}$/.test(cvc)
+    ? null
+    : { code: 'CARD_CVC_INVALID', field: 'cvc' };
+}
+
+/** The first violation in the details of a SEPA account or a card. */
+export function validatePaymentMethod(details, today) {
+  if (details.type === 'sepa') {
+    return validateIban(details.iban);
+  }
+  return (
+    validateCardNumber(details.cardNumber) ??
+    validateCardExpiry(details.expiry, today) ??
+    validateCardCvc(details.cvc)
+  );
+}

@@ -1,0 +1,44 @@
+import { toMilliCt } from '../money/money.js';
+import { countHours, getDayStart } from '../time/berlinTime.js';
+import { HOUR_MS } from '../time/calendar.js';
+
+/** The cap of priceCaps (`{ startsAt, endsAt, priceCapCt }`) that applies at an instant. */
+export function findPriceCap(priceCaps, instant) {
+  return priceCaps.find(
+    ({ startsAt, endsAt }) =>
+      startsAt <= instant && (endsAt === null || instant < endsAt),
+  );
+}
+
+/** What a contract pays per kWh in the hour `{ start, wholesaleEurMwh }`. */
+export function calculateCustomerPriceCt(
+  { contract, priceCaps },
+  { start, wholesaleEurMwh },
+) {
+  if (contract.tariff === 'fixed') {
+    return contract.workPriceCt;
+  }
+  const priceCt =
+    (toMilliCt(wholesaleEurMwh / 10) + toMilliCt(contract.dynamicComponentCt)) /
+    1000;
+  return Math.min(
+    priceCt,
+    findPriceCap(priceCaps, start)?.priceCapCt ?? Infinity,
+  );
+}
+
+/** What a contract pays per kWh in each hour of date, given that day's hourlyPrices; null where unpublished. */
+export function listDayPricesCt({ contract, priceCaps }, date, hourlyPrices) {
+  const dayStart = getDayStart(date);
+  const defaultPriceCt =
+    contract.tariff === 'fixed' ? contract.workPriceCt : null;
+  const pricesCt = new Array(countHours(date)).fill(defaultPriceCt);
+  for (const hourlyPrice of hourlyPrices) {
+    const hourIndex = (hourlyPrice.start - dayStart) / HOUR_MS;
+    pricesCt[hourIndex] = calculateCustomerPriceCt(
+      { contract, priceCaps },
+      hourlyPrice,
+    );
+  }
+  return pricesCt;
+}
