@@ -1,0 +1,3 @@
+import { sendEmail } from './sendEmail.js';
+
+export default [{ name: 'sendEmail', run: sendEmail }];

@@ -1,0 +1,111 @@
+import {
+  calculateBreakEvenDepositEur,
+  calculateCo2SavedKg,
+  calculateCustomerPriceCt,
+  calculateProjectedBalanceEur,
+  calculateRecommendedDepositEur,
+  createForecast,
+  getBillingYear,
+  getCalendarPeriod,
+  getDepositLimits,
+  getHourStart,
+  getMonthDepositEur,
+  getNextDebitDate,
+  getReadingRequest,
+  getSupplyPeriod,
+  hasUnsettledSupply,
+  addMilliseconds,
+  HOUR_MS,
+  measureTotalEnergyWh,
+  measureUsage,
+  NO_INTERVALS,
+  toBerlinDate,
+} from '@arnika/domain';
+import { listHourlyPrices, listPriceCaps } from '../prices/queries.js';
+import { loadUsageModel } from '../usage/loadUsageModel.js';
+import { getIntervalTotals } from '../usage/queries.js';
+import { findContractWithHistory } from './queries.js';
+
+const HOME_WITHOUT_CONTRACT = {
+  contract: null,
+  deposit: null,
+  month: null,
+  forecast: null,
+  projectedBalanceEur: null,
+  currentPriceCt: null,
+  co2SavedKg: null,
+  lastReading: null,
+  readingRequest: null,
+};
+
+async function loadCurrentPriceCt(db, contract, now) {
+  if (contract.tariff !== 'dynamic' || contract.status === 'ended') {
+    return null;
+  }
+  const hourStart = getHourStart(now);
+  const [[hourlyPrice], priceCaps] = await Promise.all([
+    listHourlyPrices(db, hourStart, addMilliseconds(hourStart, HOUR_MS)),
+    listPriceCaps(db, contract.id),
+  ]);
+  return hourlyPrice
+    ? calculateCustomerPriceCt({ contract, priceCaps }, hourlyPrice)
+    : null;
+}
+
+function describeDeposit({ contract, today, projection }, forecast) {
+  const recommendedEur = calculateRecommendedDepositEur(contract, projection);
+  return {
+    amountEur: contract.deposits.at(-1).amountEur,
+    recommendedEur,
+    ...getDepositLimits(recommendedEur),
+    breakEvenEur: forecast && calculateBreakEvenDepositEur(forecast),
+    nextDebitDate: getNextDebitDate(contract, today),
+  };
+}
+
+export async function getHome({ pool, clock }, customer) {
+  const now = clock.now();
+  const today = toBerlinDate(now);
+  const contract = await findContractWithHistory(pool, customer.id, now);
+  if (!contract) {
+    return { today, customer, ...HOME_WITHOUT_CONTRACT };
+  }
+
+  const month = getCalendarPeriod('month', today);
+  const loadIntervalTotals = period =>
+    contract.meterType === 'smart'
+      ? getIntervalTotals(pool, contract.id, period)
+      : NO_INTERVALS;
+  const [model, currentPriceCt, monthTotals, yearTotals, supplyTotals] =
+    await Promise.all([
+      loadUsageModel(pool, contract, now),
+      loadCurrentPriceCt(pool, contract, now),
+      loadIntervalTotals(month),
+      loadIntervalTotals(getBillingYear(contract, today)),
+      loadIntervalTotals(getSupplyPeriod(contract)),
+    ]);
+
+  const forecast = hasUnsettledSupply(contract)
+    ? createForecast(model, contract.deposits, yearTotals)
+    : null;
+  const deposit = describeDeposit(model, forecast);
+  return {
+    today,
+    customer,
+    contract,
+    deposit,
+    month: {
+      ...measureUsage(model, month, monthTotals),
+      depositEur: getMonthDepositEur(contract, contract.deposits, today),
+    },
+    forecast,
+    projectedBalanceEur:
+      forecast && calculateProjectedBalanceEur(forecast, deposit.amountEur),
+    currentPriceCt,
+    co2SavedKg: calculateCo2SavedKg(
+      measureTotalEnergyWh(model, supplyTotals.energyWh),
+    ),
+    lastReading: model.readings.at(-1) ?? null,
+    readingRequest: getReadingRequest(model),
+  };
+}

@@ -1,0 +1,14 @@
+import { SELECT_CURRENT_CONTRACT_SQL } from '../contracts/queries.js';
+import { queryRow } from '../database/query.js';
+import { DEPOSITS_JSON_SQL } from '../deposit/queries.js';
+import { READINGS_JSON_SQL } from '../readings/queries.js';
+
+/** The current contract with its `readings` and `deposits`, in one round trip. */
+export function findContractWithHistory(db, customerId, now) {
+  return queryRow(
+    db,
+    `select contracts.*, ${READINGS_JSON_SQL} as readings, ${DEPOSITS_JSON_SQL} as deposits
+     from (${SELECT_CURRENT_CONTRACT_SQL}) as contracts`,
+    [customerId, now],
+  );
+}

@@ -1,0 +1,60 @@
+import { Server } from 'socket.io';
+import { resumeSession } from '../auth/sessions.js';
+import { subscribeToEvents } from './events.js';
+import {
+  AGENTS_ROOM,
+  CUSTOMERS_ROOM,
+  getCustomerRoom,
+  getSessionRoom,
+} from './rooms.js';
+
+const MAX_PACKET_BYTES = 100_000;
+
+async function authenticateSocket(context, socket, next) {
+  try {
+    const { token } = socket.handshake.auth;
+    socket.data.session =
+      typeof token === 'string' ? await resumeSession(context, token) : null;
+    next(socket.data.session ? undefined : new Error('UNAUTHORIZED'));
+  } catch (error) {
+    context.logger.error(error, 'Socket authentication failed');
+    next(new Error('SERVER_ERROR'));
+  }
+}
+
+function joinRooms(socket) {
+  const { id, customerId } = socket.data.session;
+  socket.join(getSessionRoom(id));
+  socket.join(
+    customerId ? [CUSTOMERS_ROOM, getCustomerRoom(customerId)] : AGENTS_ROOM,
+  );
+}
+
+/**
+ * Adds `app.io`, which reaches this process's sockets, and `app.events`, which
+ * emits what any process published.
+ */
+export async function attachSocketServer(app, context) {
+  const io = new Server(app.server, {
+    serveClient: false,
+    maxHttpBufferSize: MAX_PACKET_BYTES,
+  });
+  io.use((socket, next) => authenticateSocket(context, socket, next));
+  io.on('connection', joinRooms);
+
+  const { events, closeSubscription } = await subscribeToEvents(context);
+  events.on('session:revoked', ({ sessionId }) => {
+    io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+  });
+
+  // Closing the transports makes clients reconnect, authenticate and catch up.
+  const closeTransports = () => io.engine.close();
+  events.on('resubscribed', closeTransports);
+  app.addHook('preClose', async () => {
+    closeTransports();
+  });
+  app.addHook('onClose', closeSubscription);
+
+  app.decorate('io', io);
+  app.decorate('events', events);
+}

@@ -1,0 +1,14 @@
+import { loadJobs } from './features.js';
+import { startWorker } from './jobs/startWorker.js';
+import { closeContext, createProductionContext } from './productionContext.js';
+import { runProcess, waitForShutdownSignal } from './runProcess.js';
+
+await runProcess(async () => {
+  const context = createProductionContext();
+  const worker = await startWorker(context, await loadJobs());
+  context.logger.info('Worker started');
+
+  await waitForShutdownSignal();
+  await worker.stop();
+  await closeContext(context);
+});
