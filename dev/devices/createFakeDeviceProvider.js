@@ -1,0 +1,3 @@
+export async function createFakeDeviceProvider() {
+  return { id: 'voltara', name: 'Voltara' };
+}
