@@ -41,6 +41,13 @@ create table contracts (
   end_date date,
   created_at timestamptz not null,
   confirmed_at timestamptz,
+  -- When and why end_date was set.
+  terminated_at timestamptz,
+  termination_reason text check (termination_reason in ('cancellation', 'withdrawal', 'rejection')),
+  -- The operator's explanation of a rejection, for the customer.
+  rejection_note text,
+  -- The date of the next opening or closing reading to request by e-mail.
+  reading_request_date date,
   -- The latest settlement: the exclusive end of its period, when it was issued,
   -- and the cumulative register value that it billed up to.
   settled_until date,
@@ -53,6 +60,15 @@ create table contracts (
 create unique index contracts_one_running_per_customer on contracts (customer_id)
   where status <> 'ended';
 create index on contracts (start_date) where status = 'pending_switch';
+create index on contracts (end_date) where status = 'cancelled';
+create index on contracts (reading_request_date);
+
+-- Where the notice to a previous supplier goes. name_key is the normalized name.
+create table other_suppliers (
+  name_key text primary key,
+  name text not null,
+  email text not null
+);
 
 -- Which confirmed contract receives a meter's data on which days.
 create table meter_assignments (
@@ -94,3 +110,10 @@ create table meter_readings (
 create unique index meter_readings_one_per_date on meter_readings (contract_id, read_at, meter_index)
   include (value_kwh) where removed_at is null;
 create index on meter_readings (photo_id) where photo_id is not null;
+
+-- A row for each customer who has turned the monthly reading reminder on.
+create table reading_reminders (
+  customer_id uuid primary key references customers,
+  due_on date not null
+);
+create index on reading_reminders (due_on);

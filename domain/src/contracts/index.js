@@ -1,1 +1,3 @@
 export * from './signUp.js';
+export * from './supplierName.js';
+export * from './termination.js';
