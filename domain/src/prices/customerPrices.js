@@ -10,6 +10,13 @@ export function findPriceCap(priceCaps, instant) {
   );
 }
 
+/** The dynamic tariff's price per kWh before any cap. It may be negative. */
+export function calculateDynamicPriceCt(wholesaleEurMwh, dynamicComponentCt) {
+  return (
+    (toMilliCt(wholesaleEurMwh / 10) + toMilliCt(dynamicComponentCt)) / 1000
+  );
+}
+
 /** What a contract pays per kWh in the hour `{ start, wholesaleEurMwh }`. */
 export function calculateCustomerPriceCt(
   { contract, priceCaps },
@@ -18,11 +25,8 @@ export function calculateCustomerPriceCt(
   if (contract.tariff === 'fixed') {
     return contract.workPriceCt;
   }
-  const priceCt =
-    (toMilliCt(wholesaleEurMwh / 10) + toMilliCt(contract.dynamicComponentCt)) /
-    1000;
   return Math.min(
-    priceCt,
+    calculateDynamicPriceCt(wholesaleEurMwh, contract.dynamicComponentCt),
     findPriceCap(priceCaps, start)?.priceCapCt ?? Infinity,
   );
 }

@@ -1,1 +1,2 @@
+export * from './consumptionDays.js';
 export * from './customerPrices.js';
