@@ -1,0 +1,5 @@
+import { client } from './client';
+
+export function fetchHome() {
+  return client.get('/home');
+}

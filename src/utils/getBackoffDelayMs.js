@@ -1,0 +1,11 @@
+const FIRST_DELAY_MS = 1000;
+const MAX_DELAY_MS = 60_000;
+
+/** Exponential backoff. The jitter spreads out the phones after an outage. */
+export function getBackoffDelayMs(failureCount) {
+  const delayMs = Math.min(
+    FIRST_DELAY_MS * 2 ** (failureCount - 1),
+    MAX_DELAY_MS,
+  );
+  return delayMs * (0.5 + Math.random() / 2);
+}
