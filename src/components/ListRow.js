@@ -1,0 +1,79 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../constants';
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import { IsInListGroupContext } from './ListGroup';
+import Row from './Row';
+import StatusPill from './StatusPill';
+
+/**
+ * At the right stand value, status ({ label, tone }) or any trailing element;
+ * a pressable row without them shows a chevron. children go below the row.
+ */
+export default function ListRow({
+  icon,
+  tone,
+  title,
+  titleColor,
+  caption,
+  value,
+  valueColor,
+  status,
+  trailing,
+  onPress,
+  children,
+  ...cardProps
+}) {
+  const isInGroup = useContext(IsInListGroupContext);
+  const hasDetail = Boolean(value || status);
+  return (
+    <Card
+      onPress={onPress}
+      style={[styles.card, isInGroup && styles.inGroup]}
+      {...cardProps}
+    >
+      <Row>
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <Row isSpread gap={spacing.sm} style={styles.content}>
+          <View style={styles.text}>
+            <AppText variant="label" isBold color={titleColor}>
+              {title}
+            </AppText>
+            {Boolean(caption) && (
+              <AppText variant="caption" color={colors.textSecondary}>
+                {caption}
+              </AppText>
+            )}
+          </View>
+          {hasDetail && (
+            <View style={styles.detail}>
+              {Boolean(value) && (
+                <AppText variant="label" isBold color={valueColor}>
+                  {value}
+                </AppText>
+              )}
+              {status && <StatusPill {...status} />}
+            </View>
+          )}
+        </Row>
+        {trailing}
+        {onPress && !hasDetail && !trailing && (
+          <Icon name="chevron-right" color={colors.textSecondary} />
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  inGroup: { borderRadius: 0, borderWidth: 0 },
+  content: { flex: 1 },
+  // Below this width the detail wraps under the text instead of squeezing it.
+  text: { flexBasis: 104, flexGrow: 1, flexShrink: 1 },
+  detail: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+});

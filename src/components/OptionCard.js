@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../constants';
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+
+/**
+ * One choice among a few; the selected one is tinted and ticked. For a price as
+ * the title, pass titleVariant="title".
+ */
+export default function OptionCard({
+  icon,
+  title,
+  titleVariant = 'body',
+  caption,
+  isSelected,
+  style,
+  ...cardProps
+}) {
+  return (
+    <Card
+      accessibilityRole="radio"
+      aria-checked={isSelected}
+      style={[styles.card, isSelected && styles.selected, style]}
+      {...cardProps}
+    >
+      {icon && <Icon name={icon} size={24} color={colors.goldDark} />}
+      <View style={styles.text}>
+        <AppText variant={titleVariant} isBold>
+          {title}
+        </AppText>
+        {Boolean(caption) && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle-outline'}
+        size={22}
+        color={isSelected ? colors.green : colors.inputBorder}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  // The padding gives up what the border gains, so the content doesn't move.
+  selected: {
+    backgroundColor: colors.wheat,
+    borderColor: colors.navy,
+    borderWidth: 2,
+    padding: 13,
+  },
+  text: { flex: 1 },
+});

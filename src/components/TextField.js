@@ -1,0 +1,75 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { colors, fonts, LIMITED_FONT_SCALE, spacing } from '../constants';
+import AppText from './AppText';
+import FieldFrame from './FieldFrame';
+import Icon from './Icon';
+import { IsInSheetContext } from './Sheet';
+
+/** isLarge is for a screen's one amount. Other props, and ref, go to TextInput. */
+export default function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  unit,
+  isLarge = false,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+      style={style}
+    >
+      {icon && <Icon name={icon} color={colors.textSecondary} />}
+      <Input
+        accessibilityLabel={label}
+        accessibilityHint={error ?? hint}
+        cursorColor={colors.navy}
+        maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : 2}
+        placeholderTextColor={colors.textSecondary}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isLarge && styles.large,
+          inputProps.multiline && styles.multiline,
+        ]}
+        {...inputProps}
+      />
+      {Boolean(unit) && <AppText color={colors.textSecondary}>{unit}</AppText>}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    alignSelf: 'stretch',
+    color: colors.text,
+    flex: 1,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  large: { fontFamily: fonts.bold, fontSize: 28 },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});
