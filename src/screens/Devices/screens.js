@@ -1,0 +1,2 @@
+/** The area's stack screens, as { name, component, options? }. */
+export default [];

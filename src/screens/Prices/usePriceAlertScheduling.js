@@ -1,0 +1,2 @@
+/** Runs while a customer is logged in. */
+export function usePriceAlertScheduling() {}
