@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { spacing } from '../constants';
+import Banner from './Banner';
+
+function renderToast({ type, text1, isVisible }) {
+  // The library keeps the last toast mounted off screen.
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <Banner tone={type} message={text1} />
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  success: renderToast,
+  info: renderToast,
+  error: renderToast,
+};
+
+/** Shows the messages of showToast. */
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { paddingHorizontal: spacing.lg, width: '100%' },
+});
