@@ -1,1 +1,4 @@
-export {};
+export * from './depositInvoice.js';
+export * from './invoiceLines.js';
+export * from './invoiceTerms.js';
+export * from './storeInvoice.js';
