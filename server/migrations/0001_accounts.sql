@@ -1,12 +1,15 @@
 -- Up Migration
 
+-- A deleted account keeps its row, because its invoices must be retained.
 create table customers (
   id uuid primary key default gen_random_uuid(),
-  email text not null unique,
+  email text unique,
   name text,
   language text not null check (language in ('en', 'de')),
   referral_code text not null unique check (length(referral_code) = 8),
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  deleted_at timestamptz,
+  check ((email is null) = (deleted_at is not null))
 );
 
 create table agents (

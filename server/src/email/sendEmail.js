@@ -69,6 +69,9 @@ export function enqueueEmail(db, email) {
 /** Queues an Email to a customer, in their language and with their name. */
 export async function enqueueCustomerEmail(db, customerId, email) {
   const customer = await findCustomer(db, customerId);
+  if (customer.deletedAt) {
+    return;
+  }
   await enqueueEmail(db, {
     ...email,
     to: customer.email,
