@@ -1,1 +1,2 @@
-export {};
+export * from './message.js';
+export * from './thread.js';

@@ -1,0 +1,79 @@
+import { toBerlinDate } from '../time/berlinTime.js';
+
+/**
+ * A client's copy of the newest part of a conversation.
+ * @typedef {object} Thread
+ * @property {object[]} messages By ascending id.
+ * @property {number|null} fetchedMessageId No message is missing up to this id. Later
+ *   ones came by socket, and an outage may have left gaps between them.
+ * @property {string|null} olderCursor Fetches the page before messages.
+ */
+
+/** The Thread before anything is fetched. */
+export const EMPTY_THREAD = {
+  messages: [],
+  fetchedMessageId: null,
+  olderCursor: null,
+};
+
+/** Adds messages in any order and any number of times. A read message stays read. */
+export function addMessages(thread, newMessages) {
+  const messagesById = new Map();
+  for (const message of [...thread.messages, ...newMessages]) {
+    if (!messagesById.get(message.id)?.readAt) {
+      messagesById.set(message.id, message);
+    }
+  }
+  const messages = [...messagesById.values()].sort(
+    (first, second) => first.id - second.id,
+  );
+  return { ...thread, messages };
+}
+
+/** Adds the newest page of the history, or the page at thread.olderCursor. */
+export function addHistoryPage(thread, { items, nextCursor }) {
+  return {
+    ...addMessages(thread, items),
+    fetchedMessageId: thread.fetchedMessageId ?? items[0]?.id ?? 0,
+    olderCursor: nextCursor,
+  };
+}
+
+/** Adds a page that was fetched with `after`. */
+export function addCatchUpPage(thread, { items }) {
+  return {
+    ...addMessages(thread, items),
+    fetchedMessageId: Math.max(thread.fetchedMessageId, items.at(-1)?.id ?? 0),
+  };
+}
+
+/** The `after` that fetches every missed message and every missed read receipt. */
+export function getCatchUpCursor({ messages, fetchedMessageId }) {
+  const firstUnreadMessage = messages.find(message => !message.readAt);
+  return firstUnreadMessage
+    ? Math.min(fetchedMessageId, firstUnreadMessage.id - 1)
+    : fetchedMessageId;
+}
+
+/** Applies the payload of a `message:read` event. */
+export function applyReadReceipt(thread, { messageIds, readAt }) {
+  const readMessages = thread.messages
+    .filter(message => messageIds.includes(message.id))
+    .map(message => ({ ...message, readAt }));
+  return addMessages(thread, readMessages);
+}
+
+/** The messages of sender that the other side has not read. */
+export function listUnreadMessages({ messages }, sender) {
+  return messages.filter(
+    message => message.sender === sender && !message.readAt,
+  );
+}
+
+/** Whether a day separator stands between previousMessage, if any, and message. */
+export function isFirstMessageOfDay(message, previousMessage) {
+  return (
+    !previousMessage ||
+    toBerlinDate(message.sentAt) > toBerlinDate(previousMessage.sentAt)
+  );
+}
