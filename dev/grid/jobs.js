@@ -1,12 +1,35 @@
 import { MINUTE_MS } from '@arnika/domain';
-import { confirmSwitch } from '../../server/src/contracts/confirmSwitch.js';
+import { MeterInUseError } from '../../server/src/meters/assignments.js';
+import { confirmSwitch } from '../../server/src/switches/confirmSwitch.js';
 import { listPendingSwitches } from '../../server/src/switches/queries.js';
+import { rejectSwitch } from '../../server/src/switches/rejectSwitch.js';
 
+// Long enough to see an unconfirmed switch on Home.
+const RESPONSE_DELAY_MS = 2 * MINUTE_MS;
+
+async function answerSwitchRequest(context, contractId) {
+  try {
+    await confirmSwitch(context, { contractId });
+  } catch (error) {
+    if (!(error instanceof MeterInUseError)) {
+      throw error;
+    }
+    await rejectSwitch(context, {
+      contractId,
+      rejectionNote: 'This meter is registered to another contract.',
+    });
+  }
+}
+
+/** The fake grid operator confirms every switch whose meter is free. */
 async function answerSwitchRequests(context) {
   const now = context.clock.now();
   for (const contract of await listPendingSwitches(context.pool)) {
-    if (!contract.confirmedAt && now - contract.createdAt >= 2 * MINUTE_MS) {
-      await confirmSwitch(context, { contractId: contract.id });
+    if (
+      !contract.confirmedAt &&
+      now - contract.createdAt >= RESPONSE_DELAY_MS
+    ) {
+      await answerSwitchRequest(context, contract.id);
     }
   }
 }

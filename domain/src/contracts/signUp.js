@@ -3,15 +3,23 @@ import { addDays, addMonths } from '../time/calendar.js';
 export const METER_TYPES = ['standard', 'smart'];
 export const TARIFFS = ['fixed', 'dynamic'];
 
+/** The longest name, street, city or supplier name. */
+export const MAX_DETAIL_LENGTH = 100;
+
 const YEARLY_KWH_LIMITS = { minimum: 1, maximum: 100_000 };
 const SWITCH_LEAD_DAY_COUNT = 14;
 
 // BGB §309 no. 9: the previous contract binds for at most two years.
 const MAX_LEAD_MONTH_COUNT = 24;
 
-/** A violation unless postcode has five digits. */
-export function validatePostcode(postcode) {
-  return /^\d{5}$/.test(postcode)
+/** A postcode without spaces. */
+export function normalizePostcode(text) {
+  return text.replace(/\s/g, '');
+}
+
+/** A violation unless text has five digits. */
+export function validatePostcode(text) {
+  return /^\d{5}$/.test(normalizePostcode(text))
     ? null
     : { code: 'POSTCODE_INVALID', field: 'postcode' };
 }

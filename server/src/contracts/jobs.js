@@ -1,11 +1,9 @@
-import { toBerlinDate } from '@arnika/domain';
-import { activateDueContracts } from './queries.js';
+import { sendOrderEmail } from './orderEmail.js';
+import { activateContracts, endContracts } from './statusChanges.js';
 
 export default [
-  {
-    name: 'activateContracts',
-    cron: '0 * * * *',
-    run: ({ pool, clock }) =>
-      activateDueContracts(pool, toBerlinDate(clock.now())),
-  },
+  { name: 'sendOrderEmail', run: sendOrderEmail },
+  // Each minute, because an operator can confirm a switch after its start date.
+  { name: 'activateContracts', cron: '* * * * *', run: activateContracts },
+  { name: 'endContracts', cron: '0 * * * *', run: endContracts },
 ];

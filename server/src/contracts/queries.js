@@ -1,18 +1,28 @@
-import { executeStatement, queryRow, queryRows } from '../database/query.js';
+import { queryRow, queryRows } from '../database/query.js';
 
-/** A customer's ($1) newest contract, with the cap that applies at or after the instant $2. */
-export const SELECT_CURRENT_CONTRACT_SQL = `
+/** A customer's ($1) contracts, each with the cap that applies at or after the instant $2. */
+const SELECT_CONTRACTS_SQL = `
   select contracts.*, cap.price_cap_ct, cap.price_cap_ct is not null as price_cap_enabled
   from contracts
   left join lateral (
     select price_cap_ct from price_caps
     where contract_id = contracts.id and (ends_at is null or ends_at > $2)
-    order by starts_at desc
+    order by starts_at
     limit 1
   ) as cap on true
-  where customer_id = $1
+  where customer_id = $1`;
+
+/** The newest contract of SELECT_CONTRACTS_SQL. */
+export const SELECT_CURRENT_CONTRACT_SQL = `${SELECT_CONTRACTS_SQL}
   order by contract_number desc
   limit 1`;
+
+export function listContracts(db, customerId, now) {
+  return queryRows(db, `${SELECT_CONTRACTS_SQL} order by contract_number`, [
+    customerId,
+    now,
+  ]);
+}
 
 export function findCurrentContract(db, customerId, now) {
   return queryRow(db, SELECT_CURRENT_CONTRACT_SQL, [customerId, now]);
@@ -30,12 +40,16 @@ export function lockContract(db, contractId) {
   );
 }
 
-export function findContractByIdempotencyKey(db, customerId, idempotencyKey) {
-  return queryRow(
-    db,
-    'select * from contracts where customer_id = $1 and idempotency_key = $2',
-    [customerId, idempotencyKey],
-  );
+export function findContractByIdempotencyKey(
+  db,
+  { customerId, idempotencyKey },
+  now,
+) {
+  return queryRow(db, `${SELECT_CONTRACTS_SQL} and idempotency_key = $3`, [
+    customerId,
+    now,
+    idempotencyKey,
+  ]);
 }
 
 export function insertContract(db, contract) {
@@ -68,30 +82,46 @@ export function insertContract(db, contract) {
   );
 }
 
-export async function markContractConfirmed(
-  db,
-  { id, meterNumber, startDate },
-  now,
-) {
-  await executeStatement(
+export function markContractTerminated(db, contractId, termination, now) {
+  const { status, endDate, reason, rejectionNote } = termination;
+  return queryRow(
     db,
-    'update contracts set confirmed_at = $2, start_date = $3 where id = $1',
-    [id, now, startDate],
-  );
-  await executeStatement(
-    db,
-    `insert into meter_assignments (contract_id, meter_number, period)
-     values ($1, $2, daterange($3, null))`,
-    [id, meterNumber, startDate],
+    `update contracts
+     set status = $2, end_date = $3, termination_reason = $4, rejection_note = $5,
+       terminated_at = $6,
+       reading_request_date = case when $2 = 'cancelled' then least(reading_request_date, $3::date + 1) end
+     where id = $1
+     returning *`,
+    [contractId, status, endDate, reason, rejectionNote, now],
   );
 }
 
-export function activateDueContracts(db, today) {
+/** Activates up to maxCount confirmed contracts whose start has come, and returns them. */
+export function markDueContractsActive(db, today, maxCount) {
   return queryRows(
     db,
     `update contracts set status = 'active'
-     where status = 'pending_switch' and confirmed_at is not null and start_date <= $1
+     where id in (
+       select id from contracts
+       where status = 'pending_switch' and confirmed_at is not null and start_date <= $1
+       order by id limit $2 for no key update
+     )
      returning *`,
-    [today],
+    [today, maxCount],
+  );
+}
+
+/** Ends up to maxCount cancelled contracts whose last day is over, and returns them. */
+export function markDueContractsEnded(db, today, maxCount) {
+  return queryRows(
+    db,
+    `update contracts set status = 'ended'
+     where id in (
+       select id from contracts
+       where status = 'cancelled' and end_date < $1
+       order by id limit $2 for no key update
+     )
+     returning *`,
+    [today, maxCount],
   );
 }

@@ -1,4 +1,5 @@
-import { idempotencyHeadersSchema } from '../http/schemas.js';
+import { idempotencyHeadersSchema, idParamsSchema } from '../http/schemas.js';
+import { cancelContract, withdrawContract } from './cancelContract.js';
 import { createContract } from './createContract.js';
 import { createQuote } from './createQuote.js';
 import {
@@ -29,5 +30,23 @@ export default async function registerContractRoutes(app, { context }) {
         order: body,
       });
     },
+  });
+
+  app.post('/contracts/:id/cancellation', {
+    schema: { params: idParamsSchema, response: { 200: contractSchema } },
+    handler: ({ session, params }) =>
+      cancelContract(context, {
+        customerId: session.customerId,
+        contractId: params.id,
+      }),
+  });
+
+  app.post('/contracts/:id/withdrawal', {
+    schema: { params: idParamsSchema, response: { 200: contractSchema } },
+    handler: ({ session, params }) =>
+      withdrawContract(context, {
+        customerId: session.customerId,
+        contractId: params.id,
+      }),
   });
 }

@@ -1,10 +1,16 @@
-import { METER_TYPES, normalizeMeterNumber, TARIFFS } from '@arnika/domain';
+import {
+  MAX_DETAIL_LENGTH,
+  METER_TYPES,
+  normalizeMeterNumber,
+  normalizePostcode,
+  TARIFFS,
+} from '@arnika/domain';
 import { z } from 'zod';
 import { createTextSchema } from '../http/schemas.js';
 import { paymentDetailsSchema } from '../payments/schemas.js';
 
 export const quoteRequestSchema = z.object({
-  postcode: z.string().trim(),
+  postcode: z.string().overwrite(normalizePostcode),
   yearlyKwh: z.number(),
   meterType: z.enum(METER_TYPES),
   tariff: z.enum(TARIFFS),
@@ -19,13 +25,14 @@ export const quoteSchema = z.object({
 });
 
 export const orderSchema = quoteRequestSchema.extend({
-  name: createTextSchema(100),
-  street: createTextSchema(100),
-  city: createTextSchema(100),
+  name: createTextSchema(MAX_DETAIL_LENGTH),
+  street: createTextSchema(MAX_DETAIL_LENGTH),
+  city: createTextSchema(MAX_DETAIL_LENGTH),
   meterNumber: z.string().overwrite(normalizeMeterNumber),
-  previousSupplier: createTextSchema(100),
+  previousSupplier: createTextSchema(MAX_DETAIL_LENGTH),
   startDate: z.iso.date('DATE_INVALID'),
   paymentMethod: paymentDetailsSchema,
+  referralCode: z.string().max(MAX_DETAIL_LENGTH).nullish(),
 });
 
 export const contractSchema = z.object({
@@ -51,5 +58,10 @@ export const contractSchema = z.object({
   priceCapCt: z.number().nullable(),
   createdAt: z.date(),
   confirmedAt: z.date().nullable(),
+  terminatedAt: z.date().nullable(),
+  terminationReason: z
+    .enum(['cancellation', 'withdrawal', 'rejection'])
+    .nullable(),
+  rejectionNote: z.string().nullable(),
   settledUntil: z.string().nullable(),
 });

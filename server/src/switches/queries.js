@@ -20,3 +20,14 @@ export function markContractConfirmed(db, { contractId, startDate }, now) {
     [contractId, now, startDate],
   );
 }
+
+/** The unconfirmed switches that are due by latestStartDate, soonest first. */
+export function listUnconfirmedSwitches(db, latestStartDate) {
+  return queryRows(
+    db,
+    `select id, start_date from contracts
+     where status = 'pending_switch' and confirmed_at is null and start_date <= $1
+     order by start_date, contract_number`,
+    [latestStartDate],
+  );
+}

@@ -1,0 +1,88 @@
+import { parseContractId, parseDateArgument } from '../cli/parseArgument.js';
+import { addOperatorReading } from './addOperatorReading.js';
+import { exchangeMeter } from './exchangeMeter.js';
+import {
+  parseKwhArgument,
+  parseMeterNumberArgument,
+  parseMeterTypeArgument,
+} from './parseMeterArguments.js';
+
+const CONFIRMED_HELP = 'accept an increase of more than 50,000 kWh a year';
+
+async function runAddReading(context, contractId, { value, date, confirmed }) {
+  const { valueKwh, readAt } = await addOperatorReading(context, {
+    contractId,
+    valueKwh: value,
+    readAt: date,
+    confirmed,
+  });
+  context.print(
+    `Recorded ${valueKwh} kWh on ${readAt} for contract ${contractId}.`,
+  );
+}
+
+async function runExchangeMeter(context, contractId, options) {
+  const date = await exchangeMeter(context, {
+    contractId,
+    date: options.date,
+    oldValueKwh: options.oldValue,
+    newValueKwh: options.newValue,
+    meterNumber: options.meter,
+    meterType: options.meterType,
+    confirmed: options.confirmed,
+  });
+  context.print(
+    `Contract ${contractId} has meter ${options.meter} from ${date}.`,
+  );
+}
+
+export default function addMeterCommands(program, createAction) {
+  program
+    .command('readings')
+    .description('meter readings')
+    .command('add')
+    .description('record a reading from the grid operator or from support')
+    .argument('<contract-id>', 'a UUID', parseContractId)
+    .requiredOption('--value <kwh>', 'what the meter shows', parseKwhArgument)
+    .option(
+      '--date <date>',
+      'the day of the reading (default: today)',
+      parseDateArgument,
+    )
+    .option('--confirmed', CONFIRMED_HELP)
+    .action(createAction(runAddReading));
+
+  program
+    .command('meters')
+    .description("customers' meters")
+    .command('exchange')
+    .description("record that a contract's meter was replaced")
+    .argument('<contract-id>', 'a UUID', parseContractId)
+    .requiredOption(
+      '--old-value <kwh>',
+      "the old meter's last reading",
+      parseKwhArgument,
+    )
+    .requiredOption(
+      '--new-value <kwh>',
+      "the new meter's first reading",
+      parseKwhArgument,
+    )
+    .requiredOption(
+      '--meter <number>',
+      "the new meter's number",
+      parseMeterNumberArgument,
+    )
+    .option(
+      '--meter-type <type>',
+      'standard or smart (default: unchanged)',
+      parseMeterTypeArgument,
+    )
+    .option(
+      '--date <date>',
+      'the day of the exchange (default: today)',
+      parseDateArgument,
+    )
+    .option('--confirmed', CONFIRMED_HELP)
+    .action(createAction(runExchangeMeter));
+}

@@ -1,0 +1,97 @@
+import { stringify } from 'csv-stringify/sync';
+import {
+  parseArgument,
+  parseContractId,
+  parseDateArgument,
+} from '../cli/parseArgument.js';
+import { createTextSchema } from '../http/schemas.js';
+import { confirmSwitch } from './confirmSwitch.js';
+import { listPendingSwitches } from './queries.js';
+import { rejectSwitch } from './rejectSwitch.js';
+
+const MAX_REASON_LENGTH = 300;
+
+const LIST_COLUMNS = [
+  'id',
+  'contractNumber',
+  'state',
+  'startDate',
+  'meterNumber',
+  'meterType',
+  'previousSupplier',
+  'name',
+  'address',
+];
+
+function parseReason(value) {
+  return parseArgument(
+    createTextSchema(MAX_REASON_LENGTH),
+    value,
+    `a reason of 1 to ${MAX_REASON_LENGTH} characters`,
+  );
+}
+
+async function printPendingSwitches({ pool, print }) {
+  const contracts = await listPendingSwitches(pool);
+  if (contracts.length === 0) {
+    print('No switch is pending.');
+    return;
+  }
+  const rows = contracts.map(contract => ({
+    ...contract,
+    state: contract.confirmedAt ? 'confirmed' : 'unconfirmed',
+  }));
+  print(
+    stringify(rows, {
+      columns: LIST_COLUMNS,
+      header: true,
+      delimiter: '\t',
+      eof: false,
+      escape_formulas: true,
+    }),
+  );
+}
+
+export default function addSwitchCommands(program, createAction) {
+  const switches = program
+    .command('switches')
+    .description('process pending switches');
+
+  switches
+    .command('list')
+    .description('list the contracts that wait for their supply, tab-separated')
+    .action(createAction(printPendingSwitches));
+
+  switches
+    .command('confirm')
+    .description("record the grid operator's confirmation")
+    .argument('<contract-id>', 'from "switches list"', parseContractId)
+    .option('--start-date <date>', 'a later start of supply', parseDateArgument)
+    .action(
+      createAction(async (context, contractId, { startDate }) => {
+        const contract = await confirmSwitch(context, {
+          contractId,
+          startDate,
+        });
+        context.print(
+          `Confirmed the switch of contract ${contractId} for ${contract.startDate}.`,
+        );
+      }),
+    );
+
+  switches
+    .command('reject')
+    .description('end a contract whose switch cannot take place')
+    .argument('<contract-id>', 'from "switches list"', parseContractId)
+    .option(
+      '--reason <text>',
+      'the explanation that the customer reads',
+      parseReason,
+    )
+    .action(
+      createAction(async (context, contractId, { reason }) => {
+        await rejectSwitch(context, { contractId, rejectionNote: reason });
+        context.print(`Rejected the switch of contract ${contractId}.`);
+      }),
+    );
+}

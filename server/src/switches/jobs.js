@@ -1,0 +1,3 @@
+import { sendSupplierNotice } from './supplierNotice.js';
+
+export default [{ name: 'sendSupplierNotice', run: sendSupplierNotice }];
