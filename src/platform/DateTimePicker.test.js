@@ -14,10 +14,6 @@ import {
 import { Platform } from 'react-native';
 import DateTimePicker from './DateTimePicker';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
 // The library's Jest helpers replace its dialogs, but importing it as Android
 // still looks up their native modules.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {

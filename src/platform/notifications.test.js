@@ -16,9 +16,6 @@ import {
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
 
 const NOW_MS = Date.parse('2026-03-10T12:00:00Z');
 

@@ -1,31 +1,26 @@
 import fc from 'fast-check';
 import {
+  assertProperty,
+  dateArbitrary,
+} from '../../test/helpers/assertProperty';
+import {
   clampPickerValue,
   formatPickerValue,
   parsePickerRange,
   parsePickerValue,
 } from './pickerValue';
 
-const isoStrings = fc
-  .date({
-    min: new Date('2020-01-01'),
-    max: new Date('2040-01-01'),
-    noInvalidDate: true,
-  })
-  .map(date => date.toISOString());
+const timeArbitrary = fc
+  .nat(24 * 60 - 1)
+  .map(minute => new Date(minute * 60_000).toISOString().slice(11, 16));
 
 it.each([
-  ['date', isoStrings.map(isoString => isoString.slice(0, 10))],
-  ['time', isoStrings.map(isoString => isoString.slice(11, 16))],
-])('round-trips any %s', (mode, values) => {
-  fc.assert(
-    fc.property(values, value => {
-      expect(formatPickerValue(mode, parsePickerValue(mode, value))).toBe(
-        value,
-      );
-    }),
-    { seed: 1 },
-  );
+  ['date', dateArbitrary],
+  ['time', timeArbitrary],
+])('round-trips any %s', (mode, arbitrary) => {
+  assertProperty(arbitrary, value => {
+    expect(formatPickerValue(mode, parsePickerValue(mode, value))).toBe(value);
+  });
 });
 
 it('covers both boundary days of a range in local time', () => {

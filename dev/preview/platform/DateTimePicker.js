@@ -1,10 +1,11 @@
 import { useRef } from 'react';
+import { fonts } from '../../../src/constants/index.js';
 import PickerSheet from '../../../src/platform/PickerSheet.js';
 
 const INPUT_STYLE = {
   margin: 24,
   padding: 12,
-  fontFamily: 'PlusJakartaSans-Medium',
+  fontFamily: fonts.medium,
   fontSize: 22,
 };
 
