@@ -40,6 +40,7 @@ body {
 #root {
   display: flex;
   height: 100%;
+  user-select: none;
 }
 
 #status-bar,

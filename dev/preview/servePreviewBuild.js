@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, rename, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, preview } from 'vite';
@@ -9,6 +8,7 @@ import { getApiProxy } from './vite.config.js';
 
 const projectDirectory = fileURLToPath(new URL('../..', import.meta.url));
 const configFile = path.join(projectDirectory, 'dev/preview/vite.config.js');
+const buildsDirectory = path.join(projectDirectory, 'build/preview');
 
 const SOURCE_FILES = ['App.js', 'package-lock.json'];
 const SOURCE_DIRECTORIES = [
@@ -34,10 +34,21 @@ async function getSourceFingerprint() {
   return hash.digest('hex').slice(0, 16);
 }
 
+async function removeOutdatedBuilds(fingerprint) {
+  for (const name of await readdir(buildsDirectory)) {
+    if (!name.startsWith(fingerprint)) {
+      await rm(path.join(buildsDirectory, name), {
+        recursive: true,
+        force: true,
+      });
+    }
+  }
+}
+
 /** Test files run in separate processes, and share the build of unchanged sources. */
 async function ensureBuild() {
   const fingerprint = await getSourceFingerprint();
-  const buildDirectory = path.join(tmpdir(), 'arnika-preview', fingerprint);
+  const buildDirectory = path.join(buildsDirectory, fingerprint);
   if (!existsSync(buildDirectory)) {
     const outDir = `${buildDirectory}-${randomUUID()}`;
     await build({ configFile, logLevel: 'error', build: { outDir } });
@@ -45,6 +56,7 @@ async function ensureBuild() {
     await rename(outDir, buildDirectory).catch(() =>
       rm(outDir, { recursive: true }),
     );
+    await removeOutdatedBuilds(fingerprint);
   }
   return buildDirectory;
 }

@@ -55,6 +55,10 @@ function createNetworkMonitor() {
 
 // Runs in the page.
 function measureScrollOverflow() {
+  // An open sheet doesn't follow a resized window.
+  if (document.querySelector('[data-testid=sheet], [data-testid=dialog]')) {
+    return 0;
+  }
   const overflows = [...document.querySelectorAll('div')]
     .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
     .filter(element => !element.closest('[aria-hidden=true]'))

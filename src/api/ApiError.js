@@ -19,3 +19,10 @@ export class ApiError extends Error {
 export function createNetworkError(message) {
   return new ApiError({ status: null, code: 'NETWORK_ERROR', message });
 }
+
+/** Logs a caught error unless it is a failed call, so that bugs aren't hidden. */
+export function logUnexpectedError(error) {
+  if (!(error instanceof ApiError)) {
+    console.error(error);
+  }
+}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../constants';
 import AppText from './AppText';
+import Caption from './Caption';
 import FieldError from './FieldError';
 import Shake from './Shake';
 
@@ -30,11 +31,7 @@ export default function FieldFrame({
         </View>
       </Shake>
       <FieldError message={error} />
-      {!error && Boolean(hint) && (
-        <AppText variant="caption" color={colors.textSecondary}>
-          {hint}
-        </AppText>
-      )}
+      {!error && <Caption>{hint}</Caption>}
     </View>
   );
 }

@@ -10,7 +10,7 @@ export default function IconTile({
   isRound = false,
 }) {
   const { color, backgroundColor } = tones[tone];
-  const borderRadius = isRound ? radii.round : radii.input;
+  const borderRadius = isRound ? radii.round : size * 0.3;
   return (
     <View
       style={[

@@ -1,13 +1,17 @@
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../constants';
 import AppText from './AppText';
+import Caption from './Caption';
 import Card from './Card';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import { IsInListGroupContext } from './ListGroup';
 import Row from './Row';
 import StatusPill from './StatusPill';
+
+// Below this a smaller icon leaves room for words such as "Jahresabrechnung".
+const NARROW_WINDOW_WIDTH = 360;
 
 /**
  * At the right stand value, status ({ label, tone }) or any trailing element;
@@ -28,6 +32,7 @@ export default function ListRow({
   ...cardProps
 }) {
   const isInGroup = useContext(IsInListGroupContext);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const hasDetail = Boolean(value || status);
   return (
     <Card
@@ -35,18 +40,14 @@ export default function ListRow({
       style={[styles.card, isInGroup && styles.inGroup]}
       {...cardProps}
     >
-      <Row>
-        {icon && <IconTile icon={icon} tone={tone} />}
+      <Row gap={isNarrow ? spacing.sm : spacing.md}>
+        {icon && <IconTile icon={icon} tone={tone} size={isNarrow ? 32 : 42} />}
         <Row isSpread gap={spacing.sm} style={styles.content}>
           <View style={styles.text}>
             <AppText variant="label" isBold color={titleColor}>
               {title}
             </AppText>
-            {Boolean(caption) && (
-              <AppText variant="caption" color={colors.textSecondary}>
-                {caption}
-              </AppText>
-            )}
+            <Caption>{caption}</Caption>
           </View>
           {hasDetail && (
             <View style={styles.detail}>
@@ -74,6 +75,6 @@ const styles = StyleSheet.create({
   inGroup: { borderRadius: 0, borderWidth: 0 },
   content: { flex: 1 },
   // Below this width the detail wraps under the text instead of squeezing it.
-  text: { flexBasis: 104, flexGrow: 1, flexShrink: 1 },
+  text: { flexBasis: 128, flexGrow: 1, flexShrink: 1 },
   detail: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });

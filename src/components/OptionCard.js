@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants';
 import AppText from './AppText';
+import Caption from './Caption';
 import Card from './Card';
 import Icon from './Icon';
 
@@ -29,11 +30,7 @@ export default function OptionCard({
         <AppText variant={titleVariant} isBold>
           {title}
         </AppText>
-        {Boolean(caption) && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {caption}
-          </AppText>
-        )}
+        <Caption>{caption}</Caption>
       </View>
       <Icon
         name={isSelected ? 'check-circle' : 'circle-outline'}

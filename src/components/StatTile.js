@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../constants';
-import AppText from './AppText';
+import Caption from './Caption';
 import Card from './Card';
 import Figure from './Figure';
 import Icon from './Icon';
@@ -20,20 +20,10 @@ export default function StatTile({
     <Card accessible style={styles.tile} {...cardProps}>
       <Row gap={6}>
         <Icon name={icon} size={17} color={iconColor} />
-        <AppText
-          variant="caption"
-          color={colors.textSecondary}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+        <Caption style={styles.label}>{label}</Caption>
       </Row>
       <Figure variant="title" value={value} unit={unit} />
-      {Boolean(caption) && (
-        <AppText variant="caption" color={colors.textSecondary}>
-          {caption}
-        </AppText>
-      )}
+      <Caption>{caption}</Caption>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants';
 import AppText from './AppText';
+import Caption from './Caption';
 import Icon from './Icon';
 import Row from './Row';
 
@@ -40,11 +41,7 @@ export default function StepTimeline({ steps }) {
               <AppText variant="label" isBold={status !== 'upcoming'}>
                 {title}
               </AppText>
-              {Boolean(caption) && (
-                <AppText variant="caption" color={colors.textSecondary}>
-                  {caption}
-                </AppText>
-              )}
+              <Caption>{caption}</Caption>
             </View>
           </Row>
         );

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, sizes, spacing } from '../constants';
 import AppText from './AppText';
+import Caption from './Caption';
 
 /** The whole row toggles, since the switch alone is smaller than a thumb. */
 export default function SwitchRow({
@@ -27,11 +28,7 @@ export default function SwitchRow({
         <AppText variant="label" isBold>
           {label}
         </AppText>
-        {Boolean(caption) && (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {caption}
-          </AppText>
-        )}
+        <Caption>{caption}</Caption>
       </View>
       <View aria-hidden style={styles.switch}>
         <Switch

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { spacing } from '../constants';
+import { colors, spacing } from '../constants';
 import Banner from './Banner';
 
 function renderToast({ type, text1, isVisible }) {
   // The library keeps the last toast mounted off screen.
   return (
     <View aria-hidden={!isVisible} style={styles.toast}>
-      <Banner tone={type} message={text1} />
+      <Banner tone={type} message={text1} style={styles.shadow} />
     </View>
   );
 }
@@ -27,4 +27,5 @@ export default function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: { paddingHorizontal: spacing.lg, width: '100%' },
+  shadow: { boxShadow: `0 4px 16px -4px ${colors.backdrop}` },
 });

@@ -4,6 +4,7 @@ export { default as Badge } from './Badge';
 export { default as Banner } from './Banner';
 export { default as BarChart } from './BarChart';
 export { default as Button } from './Button';
+export { default as Caption } from './Caption';
 export { default as Card } from './Card';
 export { default as Checkbox } from './Checkbox';
 export { default as CodeForm } from './CodeForm';

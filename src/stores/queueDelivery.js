@@ -1,3 +1,4 @@
+import { logUnexpectedError } from '../api/ApiError';
 import { uploadPhoto } from '../api/photos';
 import { translateError } from '../i18n/errorMessages';
 import { getBackoffDelayMs } from '../utils/getBackoffDelayMs';
@@ -58,6 +59,7 @@ async function sendItemsInOrder() {
       failureCount = 0;
     }
   } catch (error) {
+    logUnexpectedError(error);
     // After a 401 the next log-in flushes the queue.
     if (error.status !== 401) {
       failureCount += 1;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { useStableCallback } from '../utils/useStableCallback';
 import {
   loadResource,
@@ -24,7 +24,8 @@ export function useResource(key, fetchData) {
     }
   }, [key, fetchLatestData]);
 
-  useEffect(
+  // A layout effect, so that key and fetchLatestData change in the same commit.
+  useLayoutEffect(
     () => (key === null ? undefined : observeResource(key, fetchLatestData)),
     [key, fetchLatestData],
   );

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { logUnexpectedError } from '../api/ApiError';
 import { showErrorToast } from './toasts';
 import { useStableCallback } from './useStableCallback';
 
@@ -20,6 +21,7 @@ export function useAsyncAction(action, onError = showErrorToast) {
     try {
       await action(...args);
     } catch (error) {
+      logUnexpectedError(error);
       onError(error);
     } finally {
       isRunningRef.current = false;

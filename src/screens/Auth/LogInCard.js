@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconTile } from '../../components';
 import { colors, radii, spacing } from '../../constants';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export default function LogInCard({ icon, title, message, children }) {
+  const isShortWindow = useIsShortWindow();
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} size={52} isRound />
+      {!isShortWindow && <IconTile icon={icon} size={52} isRound />}
       <View style={styles.text}>
         <AppText accessibilityRole="header" variant="title">
           {title}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HeroCard, ListRow, Row } from '../../components';
 import { colors, radii, spacing } from '../../constants';
+import { useIsShortWindow } from './useIsShortWindow';
 
 // The shape of a typical day's prices, as percentages of the highest.
 const BAR_HEIGHTS = [
@@ -10,12 +11,9 @@ const BAR_HEIGHTS = [
 ];
 const CHEAP_BAR_HEIGHT = 40;
 
-// Below this window height the full illustration would push the buttons off screen.
-const COMPACT_WINDOW_HEIGHT = 740;
-
 export default function WelcomeIllustration() {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.illustration}>
       <HeroCard
@@ -26,7 +24,7 @@ export default function WelcomeIllustration() {
         <Row
           gap={3}
           align="flex-end"
-          style={isCompact ? styles.compactBars : styles.bars}
+          style={isShortWindow ? styles.compactBars : styles.bars}
         >
           {BAR_HEIGHTS.map((height, hour) => (
             <View
