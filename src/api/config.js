@@ -1,0 +1,5 @@
+import { client } from './client';
+
+export function fetchConfig() {
+  return client.get('/config');
+}
