@@ -1,1 +1,3 @@
+export * from './bankingDays.js';
+export * from './failureCauses.js';
 export * from './paymentMethod.js';

@@ -1,8 +1,13 @@
 import { isSEPACountry, isValidIBAN } from 'ibantools';
 
-/** An IBAN in upper case and without spaces or hyphens. */
+export const MAX_ACCOUNT_HOLDER_LENGTH = 100;
+
+/** An IBAN in upper case, without separators or a pasted "IBAN" label. */
 export function normalizeIban(text) {
-  return text.replace(/[\s-]/g, '').toUpperCase();
+  return text
+    .replace(/[\s.:-]/g, '')
+    .toUpperCase()
+    .replace(/^IBAN/, '');
 }
 
 /** A violation unless text is the IBAN of an account in the SEPA area. */
@@ -14,6 +19,19 @@ export function validateIban(text) {
   return isSEPACountry(iban.slice(0, 2))
     ? null
     : { code: 'IBAN_OUTSIDE_SEPA', field: 'iban' };
+}
+
+/** A violation unless name is filled in and short enough. */
+export function validateAccountHolder(name) {
+  const field = 'accountHolder';
+  const { length } = name.trim();
+  if (length === 0) {
+    return { code: 'ACCOUNT_HOLDER_REQUIRED', field };
+  }
+  const values = { maximum: MAX_ACCOUNT_HOLDER_LENGTH };
+  return length > MAX_ACCOUNT_HOLDER_LENGTH
+    ? { code: 'TEXT_TOO_LONG', field, values }
+    : null;
 }
 
 /** A card number without spaces or hyphens. */
@@ -37,9 +55,17 @@ export function validateCardNumber(text) {
     : { code: 'CARD_NUMBER_INVALID', field: 'cardNumber' };
 }
 
-/** A violation unless expiry is 'MM/YY' and not before today's month. */
-export function validateCardExpiry(expiry, today) {
-  const match = /^(0[1-9]|1[0-2])\/(\d\d)$/.exec(expiry);
+/** 'MM/YY' for "3/29", "0329" or "03.2029". Any other text is unchanged. */
+export function normalizeCardExpiry(text) {
+  const match =
+    /^(\d\d?)[\s/.-]+(?:20)?(\d\d)$/.exec(text.trim()) ??
+    /^(\d\d)(?:20)?(\d\d)$/.exec(text.trim());
+  return match ? `${match[1].padStart(2, '0')}/${match[2]}` : text;
+}
+
+/** A violation unless text is a month and year, and not before today's month. */
+export function validateCardExpiry(text, today) {
+  const match = /^(0[1-9]|1[0-2])\/(\d\d)$/.exec(normalizeCardExpiry(text));
   if (!match) {
     return { code: 'CARD_EXPIRY_INVALID', field: 'expiry' };
   }
@@ -51,7 +77,7 @@ export function validateCardExpiry(expiry, today) {
 
 /** A violation unless cvc has three or four digits. */
 export function validateCardCvc(cvc) {
-  return /^\d{3,4}$/.test(cvc)
+  return /^\d{3,4}$/.test(cvc.trim())
     ? null
     : { code: 'CARD_CVC_INVALID', field: 'cvc' };
 }
@@ -59,7 +85,9 @@ export function validateCardCvc(cvc) {
 /** The first violation in the details of a SEPA account or a card. */
 export function validatePaymentMethod(details, today) {
   if (details.type === 'sepa') {
-    return validateIban(details.iban);
+    return (
+      validateAccountHolder(details.accountHolder) ?? validateIban(details.iban)
+    );
   }
   return (
     validateCardNumber(details.cardNumber) ??

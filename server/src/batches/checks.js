@@ -1,0 +1,66 @@
+import { addDays, formatEur, toBerlinDate } from '@arnika/domain';
+import { queryRows } from '../database/query.js';
+import {
+  describeBatch,
+  describePayments,
+  describeUnwrittenBatch,
+  EXPORT_COMMANDS,
+} from './describeBatch.js';
+import { listUnwrittenBatches } from './queries.js';
+
+// Long enough for a statement to arrive after the four closing days of Easter.
+const STATEMENT_TIMEOUT_DAYS = 5;
+
+async function checkUnexportedPayments(db) {
+  const groups = await queryRows(
+    db,
+    `select case method when 'sepa' then 'debit' else 'refund' end as kind,
+       count(*) as payment_count, abs(sum(amount_eur)) as total_eur, min(date) as oldest_date
+     from payments
+     where status = 'pending' and method <> 'card'
+       and batch_id is null and payment_method_id is not null
+     group by method order by method`,
+  );
+  return groups.map(
+    group =>
+      `Unexported ${group.kind}s since ${group.oldestDate} (${describePayments(group)}): run "${EXPORT_COMMANDS[group.kind]} FILE"`,
+  );
+}
+
+async function checkUnansweredDebits(db, today) {
+  const batches = await queryRows(
+    db,
+    `select batches.*, count(*) as unanswered_count
+     from payments join payment_batches as batches on batches.id = batch_id
+     where status = 'pending' and execution_date < $1
+     group by batches.id order by execution_date`,
+    [addDays(today, -STATEMENT_TIMEOUT_DAYS)],
+  );
+  return batches.map(
+    batch =>
+      `No statement has answered ${batch.unansweredCount} of batch ${describeBatch(batch)}: check that the bank has the file, and run "bank import FILE"`,
+  );
+}
+
+async function checkBookedAmounts(db) {
+  const batches = await queryRows(
+    db,
+    `select batches.*, sum(amount_eur) - booked_eur as missing_eur
+     from payment_batches as batches join payments on batch_id = batches.id
+     where kind = 'debit' and booked_eur < total_eur and status = 'succeeded'
+     group by batches.id having sum(amount_eur) > booked_eur order by execution_date`,
+  );
+  return batches.map(
+    batch =>
+      `The bank booked ${formatEur(batch.missingEur, 'en')} too little for batch ${describeBatch(batch)}: run "payments mark-failed" for each debit that it rejected`,
+  );
+}
+
+export default async function checkBatches({ pool, clock }) {
+  return [
+    ...(await checkUnexportedPayments(pool)),
+    ...(await listUnwrittenBatches(pool)).map(describeUnwrittenBatch),
+    ...(await checkUnansweredDebits(pool, toBerlinDate(clock.now()))),
+    ...(await checkBookedAmounts(pool)),
+  ];
+}
