@@ -31,6 +31,7 @@ create table payment_batches (
   created_at timestamptz not null,
   -- Null after a crash between the commit and the file reaching its path.
   written_at timestamptz,
+  is_on_statement boolean not null default false,
   -- What the bank booked for the batch without listing its payments.
   booked_eur numeric(14, 2)
 );
@@ -52,7 +53,6 @@ create table payments (
   -- An ISO 20022 return reason, or a value of FAILURE_CODE.
   failure_code text,
   batch_id text references payment_batches,
-  is_on_statement boolean not null default false,
   charge_id text,
   check ((status = 'failed') = (failure_code is not null)),
   check (method = 'transfer' or (amount_eur > 0 and payment_method_id is not null))

@@ -11,6 +11,9 @@ import { listUnwrittenBatches } from './queries.js';
 // Long enough for a statement to arrive after the four closing days of Easter.
 const STATEMENT_TIMEOUT_DAYS = 5;
 
+// A batch that was booked in parts looks short for good, so that finding expires.
+const SHORTFALL_REPORT_DAYS = 30;
+
 async function checkUnexportedPayments(db) {
   const groups = await queryRows(
     db,
@@ -42,13 +45,15 @@ async function checkUnansweredDebits(db, today) {
   );
 }
 
-async function checkBookedAmounts(db) {
+async function checkBookedAmounts(db, today) {
   const batches = await queryRows(
     db,
     `select batches.*, sum(amount_eur) - booked_eur as missing_eur
      from payment_batches as batches join payments on batch_id = batches.id
-     where kind = 'debit' and booked_eur < total_eur and status = 'succeeded'
+     where kind = 'debit' and booked_eur < total_eur and execution_date >= $1
+       and status = 'succeeded'
      group by batches.id having sum(amount_eur) > booked_eur order by execution_date`,
+    [addDays(today, -SHORTFALL_REPORT_DAYS)],
   );
   return batches.map(
     batch =>
@@ -57,10 +62,11 @@ async function checkBookedAmounts(db) {
 }
 
 export default async function checkBatches({ pool, clock }) {
+  const today = toBerlinDate(clock.now());
   return [
     ...(await checkUnexportedPayments(pool)),
     ...(await listUnwrittenBatches(pool)).map(describeUnwrittenBatch),
-    ...(await checkUnansweredDebits(pool, toBerlinDate(clock.now()))),
-    ...(await checkBookedAmounts(pool)),
+    ...(await checkUnansweredDebits(pool, today)),
+    ...(await checkBookedAmounts(pool, today)),
   ];
 }

@@ -31,8 +31,8 @@ export function insertBatch(db, { id, kind, executionDate }, now) {
 export function findBatch(db, batchId) {
   return queryRow(
     db,
-    `select *, exists (
-       select from payments where batch_id = $1 and (is_on_statement or status = 'failed')
+    `select *, is_on_statement or exists (
+       select from payments where batch_id = $1 and status = 'failed'
      ) as is_answered
      from payment_batches where id = $1`,
     [batchId],
