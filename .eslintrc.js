@@ -5,7 +5,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['dist', 'build', 'coverage', '!.*.js'],
+  ignorePatterns: ['dist', 'build', 'coverage', '!.*.js', '!.ci'],
   parserOptions: { sourceType: 'module' },
   rules: {
     curly: 'error',

@@ -16,6 +16,7 @@ export function getMeterIndex(readings, date) {
 /** A violation unless valueKwh is a register value with up to three decimals. */
 export function validateReadingValue(valueKwh) {
   const isValid =
+    valueKwh !== null &&
     valueKwh >= 0 &&
     valueKwh <= MAX_VALUE_KWH &&
     toWh(valueKwh) / 1000 === valueKwh;

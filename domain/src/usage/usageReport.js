@@ -38,44 +38,54 @@ function measurePeriod({ model, intervalTotalsByDate }, period) {
   );
 }
 
-function listDayBuckets(input, month) {
-  return listDates(month).map(date => ({
-    start: getDayStart(date),
-    ...measurePeriod(input, getCalendarPeriod('day', date)),
-    depositEur: getDailyDepositEur(input.model.contract, input.deposits, date),
-  }));
-}
-
-function listMonthBuckets(input, year) {
-  return splitByMonth(year).map(month => ({
+function splitYear(input, year) {
+  const { model, deposits } = input;
+  const buckets = splitByMonth(year).map(month => ({
     start: getDayStart(month.start),
     ...measurePeriod(input, month),
-    depositEur: getMonthDepositEur(
-      input.model.contract,
-      input.deposits,
-      month.start,
-    ),
+    depositEur: getMonthDepositEur(model.contract, deposits, month.start),
   }));
+  const startedMonths = buckets.filter(bucket => bucket.start <= model.now);
+  const depositEur = sumEur(
+    startedMonths.map(bucket => bucket.depositEur ?? 0),
+  );
+  return { resolution: 'month', buckets, depositEur };
 }
 
-function splitIntoBuckets(input, period, usage) {
-  const { model, range, date, dayIntervals } = input;
-  if (range === 'year') {
-    return { resolution: 'month', buckets: listMonthBuckets(input, period) };
-  }
-  if (range === 'month') {
-    return { resolution: 'day', buckets: listDayBuckets(input, period) };
-  }
-  if (
-    model.contract.meterType === 'smart' &&
-    date >= model.intervalPeriod.start
-  ) {
-    return {
-      resolution: 'interval',
-      buckets: listIntervalBuckets(model, date, dayIntervals),
-    };
-  }
-  return { resolution: 'hour', buckets: listHourBuckets(model, date, usage) };
+function splitMonth(input, month) {
+  const { model, deposits } = input;
+  const dailyDepositEur = getDailyDepositEur(
+    model.contract,
+    deposits,
+    month.start,
+  );
+  return {
+    resolution: 'day',
+    buckets: listDates(month).map(date => ({
+      start: getDayStart(date),
+      ...measurePeriod(input, getCalendarPeriod('day', date)),
+      depositEur: dailyDepositEur,
+    })),
+    depositEur: getMonthDepositEur(model.contract, deposits, month.start),
+  };
+}
+
+function splitDay(input, day) {
+  const { model, deposits, date, dayIntervals } = input;
+  const hasIntervals =
+    model.contract.meterType === 'smart' && date >= model.intervalPeriod.start;
+  const buckets = hasIntervals
+    ? listIntervalBuckets(model, date, dayIntervals)
+    : listHourBuckets(model, date, measurePeriod(input, day));
+  const depositEur = getDailyDepositEur(model.contract, deposits, date);
+  return {
+    resolution: hasIntervals ? 'interval' : 'hour',
+    buckets: buckets.map(bucket => ({
+      ...bucket,
+      depositEur: depositEur && depositEur / buckets.length,
+    })),
+    depositEur,
+  };
 }
 
 /**
@@ -91,29 +101,21 @@ function splitIntoBuckets(input, period, usage) {
  *   For a smart meter's day.
  */
 export function createUsageReport(request) {
+  const { range, date } = request;
   const input = {
     ...request,
     model: includeReadingsBeforeSupply(request.model),
   };
-  const { model, range, date, deposits } = input;
   const period = getCalendarPeriod(range, date);
-  const usage = measurePeriod(input, period);
-  const { kwh, ...totals } = usage;
-  const { resolution, buckets } = splitIntoBuckets(input, period, usage);
-  const depositEurByRange = {
-    day: getDailyDepositEur(model.contract, deposits, date),
-    month: getMonthDepositEur(model.contract, deposits, date),
-    year: buckets
-      .filter(bucket => bucket.start <= model.now)
-      .reduce((sum, bucket) => sum + (bucket.depositEur ?? 0), 0),
-  };
+  const { kwh, ...totals } = measurePeriod(input, period);
+  const splitPeriod = { day: splitDay, month: splitMonth, year: splitYear }[
+    range
+  ];
   return {
     range,
     start: period.start,
     totalKwh: kwh,
     ...totals,
-    depositEur: depositEurByRange[range],
-    resolution,
-    buckets,
+    ...splitPeriod(input, period),
   };
 }

@@ -1,14 +1,42 @@
-import { useTranslation } from 'react-i18next';
-import { AppText, ResourceView, Screen } from '../../components';
+import { ResourceView, Screen } from '../../components';
+import { colors } from '../../constants';
+import { invalidateResources } from '../../stores/resourceCache';
 import { useHome } from '../../stores/useHome';
+import ReadingAlerts from '../Readings/ReadingAlerts';
+import ForecastCard from './ForecastCard';
+import Greeting from './Greeting';
+import HomeHero from './HomeHero';
+import HomeTiles from './HomeTiles';
+import NewContractRow from './NewContractRow';
+import Shortcuts from './Shortcuts';
+
+function HomeContent({ home }) {
+  const { contract, forecast, readingRequest } = home;
+  if (!contract) {
+    return <NewContractRow />;
+  }
+  return (
+    <>
+      <ReadingAlerts readingRequest={readingRequest} />
+      {contract.status === 'ended' && <NewContractRow />}
+      <HomeTiles home={home} />
+      <Shortcuts contract={contract} />
+      {forecast && <ForecastCard home={home} />}
+    </>
+  );
+}
 
 export default function HomeScreen() {
-  const { t } = useTranslation();
   const home = useHome();
   return (
-    <Screen title={t('common.tabs.Home')} onRefresh={home.refresh}>
-      <ResourceView resource={home}>
-        {({ customer }) => <AppText variant="title">{customer.name}</AppText>}
+    <Screen
+      headerColor={colors.nearBlack}
+      titleBar={<Greeting />}
+      topContent={home.data?.contract && <HomeHero home={home.data} />}
+      onRefresh={() => invalidateResources()}
+    >
+      <ResourceView resource={home} skeletonHeights={[150, 80, 200]}>
+        {data => <HomeContent home={data} />}
       </ResourceView>
     </Screen>
   );

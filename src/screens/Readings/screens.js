@@ -1,2 +1,7 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
+import AddReadingScreen from './AddReadingScreen';
+import ReadingsScreen from './ReadingsScreen';
+
+export default [
+  { name: 'Readings', component: ReadingsScreen },
+  { name: 'AddReading', component: AddReadingScreen },
+];

@@ -1,0 +1,5 @@
+import { client } from './client';
+
+export function fetchUsage(range, date) {
+  return client.get('/usage', { params: { range, date } });
+}

@@ -1,0 +1,6 @@
+import { fetchReadings } from '../../api/readings';
+import { usePagedResource } from '../../stores/usePagedResource';
+
+export function useReadings() {
+  return usePagedResource('readings', fetchReadings);
+}
