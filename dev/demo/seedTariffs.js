@@ -1,18 +1,7 @@
-import {
-  savePriceCapOffer,
-  saveTariff,
-} from '../../server/src/tariffs/queries.js';
+import { join } from 'node:path';
+import { importTariffs } from '../../server/src/tariffs/importTariffs.js';
 
-export async function seedTariffs({ pool }) {
-  await saveTariff(pool, {
-    postcodePrefix: '',
-    validFrom: '2020-01-01',
-    workPriceCt: 30,
-    baseFeeEur: 10,
-    dynamicComponentCt: 20,
-    expectedDynamicPriceCt: 28,
-  });
-  await savePriceCapOffer(pool, { priceCapCt: 35, monthlyFeeEur: 2.9 });
-  await savePriceCapOffer(pool, { priceCapCt: 40, monthlyFeeEur: 1.9 });
-  await savePriceCapOffer(pool, { priceCapCt: 45, monthlyFeeEur: 0.9 });
+export async function seedTariffs(context) {
+  await importTariffs(context, join(import.meta.dirname, 'tariffs.csv'));
+  await importTariffs(context, join(import.meta.dirname, 'priceCapOffers.csv'));
 }

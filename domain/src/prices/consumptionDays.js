@@ -1,4 +1,4 @@
-import { calculateEnergyCostMicroCt } from '../money/money.js';
+import { calculateEnergyCostMicroCt, toWh } from '../money/money.js';
 import {
   getDayEnd,
   getDayStart,
@@ -58,5 +58,28 @@ export function priceConsumptionDay(terms, { date, valuesWh }, hourlyPrices) {
     intervalCount,
     costMicroCt: isPriced ? costMicroCt : null,
     pricesCt,
+  };
+}
+
+/**
+ * The register at 00:00 of a consumption day, when a reading counts, given
+ * registerKwh at the instant start within that day. It isExact unless an
+ * interval before start is missing.
+ */
+export function getDayStartRegister(
+  { date, valuesWh },
+  { start, registerKwh },
+) {
+  const earlierValuesWh = valuesWh.slice(
+    0,
+    (new Date(start) - getDayStart(date)) / INTERVAL_MS,
+  );
+  const earlierWh = earlierValuesWh.reduce(
+    (sum, valueWh) => sum + (valueWh ?? 0),
+    0,
+  );
+  return {
+    valueKwh: (toWh(registerKwh) - earlierWh) / 1000,
+    isExact: !earlierValuesWh.includes(null),
   };
 }

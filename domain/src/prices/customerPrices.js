@@ -1,4 +1,5 @@
-import { toMilliCt } from '../money/money.js';
+import Big from 'big.js';
+import { roundToCent, sumEur, toMilliCt } from '../money/money.js';
 import { countHours, getDayStart } from '../time/berlinTime.js';
 import { HOUR_MS } from '../time/calendar.js';
 
@@ -45,4 +46,9 @@ export function listDayPricesCt({ contract, priceCaps }, date, hourlyPrices) {
     );
   }
   return pricesCt;
+}
+
+/** An hour's wholesale price: the mean of its quarter hours, rounded half up to 0.01. */
+export function calculateHourlyWholesalePrice(pricesEurMwh) {
+  return roundToCent(new Big(sumEur(pricesEurMwh)).div(pricesEurMwh.length));
 }
