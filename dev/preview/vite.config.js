@@ -1,3 +1,4 @@
+import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
 
@@ -27,6 +28,29 @@ function createJsxPlugin() {
   };
 }
 
+/** The bottom sheet's animations need the Babel plugin that Metro also runs. */
+function createWorkletsPlugin() {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: /@gorhom\/bottom-sheet\/.*\.js$/,
+        code: /useAnimated|useDerivedValue/,
+      },
+      async handler(source, filename) {
+        const { code } = await transformAsync(source, {
+          filename,
+          configFile: false,
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+          ],
+        });
+        return { code, map: null };
+      },
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => {
   const define = {
     global: 'globalThis',
@@ -36,9 +60,10 @@ export default defineConfig(({ mode }) => {
   return {
     root: fileURLToPath(new URL('.', import.meta.url)),
     base: BASE_PATH,
+    cacheDir: '../../node_modules/.vite/preview',
     clearScreen: false,
     define,
-    plugins: [createJsxPlugin()],
+    plugins: [createJsxPlugin(), createWorkletsPlugin()],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
@@ -46,7 +71,9 @@ export default defineConfig(({ mode }) => {
       mainFields: ['browser', 'module', 'main'],
     },
     optimizeDeps: {
+      include: ['react/jsx-runtime'],
       rolldownOptions: {
+        plugins: [createWorkletsPlugin()],
         moduleTypes,
         resolve: { extensions: EXTENSIONS },
         transform: { define },
