@@ -1,2 +1,7 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
+import PaymentMethodScreen from './PaymentMethodScreen';
+import RefundAccountScreen from './RefundAccountScreen';
+
+export default [
+  { name: 'PaymentMethod', component: PaymentMethodScreen },
+  { name: 'RefundAccount', component: RefundAccountScreen },
+];
