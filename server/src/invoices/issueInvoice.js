@@ -19,7 +19,7 @@ import { insertInvoice } from './queries.js';
  * @property {'en'|'de'} language
  * @property {{ name: string, street: string, postcode: string, city: string }} recipient
  * @property {number} contractNumber
- * @property {{ type: string, last4: string, mandateReference: string|null }|null} paymentMethod
+ * @property {{ type: string, last4: string, mandateReference: string|null }} paymentMethod
  * @property {object[]} lines The domain's InvoiceLine.
  * @property {number} vatRatePct
  * @property {number} remainingCreditEur The credit that carries forward.
@@ -34,16 +34,15 @@ const DELIVERY_PRIORITY = JOB_PRIORITY.bulk + 1;
 async function loadCustomerSnapshot(db, contract) {
   const { customerId, contractNumber, street, postcode, city } = contract;
   const { name, language } = await findCustomer(db, customerId);
-  const method = await findDefaultPaymentMethod(db, customerId);
+  const { type, last4, mandateReference } = await findDefaultPaymentMethod(
+    db,
+    customerId,
+  );
   return {
     language,
     recipient: { name, street, postcode, city },
     contractNumber,
-    paymentMethod: method && {
-      type: method.type,
-      last4: method.last4,
-      mandateReference: method.mandateReference,
-    },
+    paymentMethod: { type, last4, mandateReference },
   };
 }
 

@@ -1,0 +1,33 @@
+import { toBerlinDate } from '@arnika/domain';
+import { enqueueJobs } from '../jobs/queue.js';
+import { billContract } from './billContract.js';
+import { payOutLeftoverCredit } from './payOutLeftoverCredit.js';
+import { listBillableContractIds } from './queries.js';
+
+const ENQUEUE_BATCH_SIZE = 1000;
+
+async function startBillingRun({ pool, clock }) {
+  const contractIds = await listBillableContractIds(
+    pool,
+    toBerlinDate(clock.now()),
+  );
+  for (let index = 0; index < contractIds.length; index += ENQUEUE_BATCH_SIZE) {
+    const jobs = contractIds
+      .slice(index, index + ENQUEUE_BATCH_SIZE)
+      .map(contractId => ({
+        payload: { contractId },
+        key: `billContract:${contractId}`,
+      }));
+    await enqueueJobs(pool, 'billContract', jobs);
+  }
+}
+
+export default [
+  { name: 'startBillingRun', cron: '10 * * * *', run: startBillingRun },
+  { name: 'billContract', run: billContract },
+  {
+    name: 'payOutLeftoverCredit',
+    cron: '40 * * * *',
+    run: payOutLeftoverCredit,
+  },
+];

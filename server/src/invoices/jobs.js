@@ -1,0 +1,3 @@
+import { deliverInvoice } from './deliverInvoice.js';
+
+export default [{ name: 'deliverInvoice', run: deliverInvoice }];
