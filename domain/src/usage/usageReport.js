@@ -1,5 +1,5 @@
 import { getMonthDepositEur } from '../deposit/depositHistory.js';
-import { roundToCent } from '../money/money.js';
+import { roundToCent, sumEur } from '../money/money.js';
 import { getDayStart } from '../time/berlinTime.js';
 import {
   countDaysInMonth,
