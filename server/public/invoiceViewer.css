@@ -1,7 +1,7 @@
 #pages {
   max-width: 860px;
   margin: 0 auto;
-  padding: 4px 12px 40px;
+  padding: 12px 12px 40px;
 }
 
 /* The app shows the title itself; screen readers still get it. */

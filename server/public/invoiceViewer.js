@@ -47,5 +47,4 @@ showInvoice().catch(error => {
   console.error(error);
   document.getElementById('loading').hidden = true;
   document.getElementById('failure').hidden = false;
-  window.ReactNativeWebView?.postMessage('failed');
 });

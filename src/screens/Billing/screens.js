@@ -1,2 +1,3 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
+import InvoiceScreen from './InvoiceScreen';
+
+export default [{ name: 'Invoice', component: InvoiceScreen }];

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ResourceView, SectionTitle } from '../../components';
+import { useHome } from '../../stores/useHome';
+import DepositCard from '../Deposit/DepositCard';
+import PaymentAlerts from '../Payments/PaymentAlerts';
+import PaymentMethodRow from '../Payments/PaymentMethodRow';
+import FinalInvoiceNotice from './FinalInvoiceNotice';
+import InvoiceCreditRow from './InvoiceCreditRow';
+import InvoiceRow from './InvoiceRow';
+import { useInvoices } from './useInvoices';
+
+function NoContractState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="receipt-text-outline"
+      title={t('billing.noContract.title')}
+      message={t('billing.noContract.message')}
+      action={{
+        label: t('billing.noContract.action'),
+        onPress: () => navigation.navigate('SignUp'),
+      }}
+    />
+  );
+}
+
+export default function BillingOverview({ onShowInvoices }) {
+  const { t } = useTranslation();
+  const home = useHome();
+  const latestInvoice = useInvoices().data?.items[0];
+
+  return (
+    <ResourceView resource={home} skeletonHeights={[280, 68, 68]}>
+      {({ contract }) => (
+        <>
+          {contract ? (
+            <>
+              <PaymentAlerts />
+              <FinalInvoiceNotice contract={contract} />
+              <DepositCard />
+              <PaymentMethodRow />
+            </>
+          ) : (
+            <NoContractState />
+          )}
+          <InvoiceCreditRow />
+          {latestInvoice && (
+            <>
+              <SectionTitle
+                title={t('billing.latestInvoice')}
+                action={{ label: t('common.seeAll'), onPress: onShowInvoices }}
+              />
+              <InvoiceRow invoice={latestInvoice} />
+            </>
+          )}
+        </>
+      )}
+    </ResourceView>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components';
+import { colors } from '../../constants';
+import { useFormat } from '../../i18n/useFormat';
+import {
+  describeInvoiceStatus,
+  getInvoiceTitle,
+  KIND_ICONS,
+} from './invoiceDisplay';
+
+export default function InvoiceRow({ invoice }) {
+  const { t } = useTranslation();
+  const { formatDate, formatEur } = useFormat();
+  const navigation = useNavigation();
+  const { id, kind, status, issuedOn, totalEur } = invoice;
+
+  return (
+    <ListRow
+      icon={KIND_ICONS[kind]}
+      tone={status === 'overdue' ? 'error' : 'neutral'}
+      title={getInvoiceTitle(t, invoice)}
+      caption={formatDate(issuedOn)}
+      value={formatEur(Math.abs(totalEur))}
+      valueColor={totalEur < 0 ? colors.success : colors.text}
+      status={describeInvoiceStatus(t, invoice)}
+      onPress={() => navigation.navigate('Invoice', { invoiceId: id })}
+    />
+  );
+}
