@@ -1,0 +1,10 @@
+import { enqueueVoucherExpiries, expireVoucher } from './vouchers.js';
+
+export default [
+  {
+    name: 'enqueueVoucherExpiries',
+    cron: '* * * * *',
+    run: enqueueVoucherExpiries,
+  },
+  { name: 'expireVoucher', run: expireVoucher },
+];
