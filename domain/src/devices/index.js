@@ -1,1 +1,10 @@
-export {};
+export * from './advanceChargePlan.js';
+export * from './chargePlan.js';
+export * from './chargeSettings.js';
+export * from './chargingCommand.js';
+export * from './chargingSlots.js';
+export * from './climateSettings.js';
+export * from './deviceRules.js';
+export * from './hvacSchedule.js';
+export * from './planCharging.js';
+export * from './syncTimes.js';

@@ -1,0 +1,6 @@
+export const MAX_DEVICE_NAME_LENGTH = 40;
+
+/** Whether a contract, or null, allows connecting and controlling devices. */
+export function canUseDevices(contract) {
+  return contract?.meterType === 'smart' && contract.status !== 'ended';
+}
