@@ -1,0 +1,3 @@
+import { replanCharging } from './replanCharging.js';
+
+export default [{ name: 'replanCharging', run: replanCharging }];

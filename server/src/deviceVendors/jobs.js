@@ -1,0 +1,3 @@
+import { revokeVendorTokens } from './revokeLinks.js';
+
+export default [{ name: 'revokeVendorTokens', run: revokeVendorTokens }];

@@ -1,0 +1,5 @@
+import { syncDueDevices } from './syncDevices.js';
+
+export default [
+  { name: 'syncDueDevices', cron: '* * * * *', run: syncDueDevices },
+];
