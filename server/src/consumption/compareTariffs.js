@@ -1,39 +1,29 @@
 import {
   calculateEnergyCostMicroCt,
   getCalendarPeriod,
-  priceConsumptionDay,
   roundMicroCtToEur,
   toBerlinDate,
 } from '@arnika/domain';
 import { requireCurrentContract } from '../contracts/currentContract.js';
-import { getHourlyPricesByDate } from '../prices/queries.js';
 import { findTariff } from '../tariffs/queries.js';
-import { getPricedTotals, listPricedDays } from './queries.js';
+import { getPricedTotals, getWholesaleTotals } from './historyQueries.js';
 
 async function priceOnDynamicTariff(db, { contract, tariff, period }) {
-  const days = await listPricedDays(db, contract.id, period);
-  const pricesByDate = await getHourlyPricesByDate(
+  const { energyWh, wholesaleMicroCt } = await getWholesaleTotals(
     db,
-    days.map(day => day.date),
+    contract.id,
+    period,
   );
-  const terms = { contract: { ...tariff, tariff: 'dynamic' }, priceCaps: [] };
-  const totals = { energyWh: 0, costMicroCt: 0 };
-  for (const day of days) {
-    const { energyWh, costMicroCt } = priceConsumptionDay(
-      terms,
-      day,
-      pricesByDate.get(day.date),
-    );
-    if (costMicroCt !== null) {
-      totals.energyWh += energyWh;
-      totals.costMicroCt += costMicroCt;
-    }
-  }
-  return totals;
+  return {
+    energyWh,
+    costMicroCt:
+      wholesaleMicroCt +
+      calculateEnergyCostMicroCt(energyWh, tariff.dynamicComponentCt),
+  };
 }
 
 /**
- * The energy cost of a period's fully priced days on both tariffs. The other
+ * The energy cost of a period's priced consumption on both tariffs. The other
  * tariff has the prices that were on offer when the contract was signed.
  */
 export async function compareTariffs(

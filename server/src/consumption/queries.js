@@ -1,5 +1,5 @@
 import { toMilliCt } from '@arnika/domain';
-import { executeStatement, queryRow, queryRows } from '../database/query.js';
+import { executeStatement, queryRows } from '../database/query.js';
 
 // Arrays are read as JSON, which parses several times faster than array literals.
 
@@ -98,49 +98,5 @@ export function upsertDays(db, days) {
       days.map(day => day.intervalCount),
       days.map(day => day.costMicroCt),
     ],
-  );
-}
-
-/**
- * The `{ wholesaleEurMwh, energyWh }` of each hour that costs more than
- * minimumEurMwh, on a contract's days in a period.
- */
-export async function listHourlyUsage(
-  db,
-  contractId,
-  { start, end },
-  minimumEurMwh,
-) {
-  const { hours } = await queryRow(
-    db,
-    `select coalesce(json_agg(json_build_object(
-       'wholesaleEurMwh', wholesale_eur_mwh,
-       'energyWh', coalesce(values_wh[index + 1], 0) + coalesce(values_wh[index + 2], 0)
-         + coalesce(values_wh[index + 3], 0) + coalesce(values_wh[index + 4], 0)
-     )), '[]') as hours
-     from consumption_days,
-       timezone('Europe/Berlin', date::timestamp) as day_start,
-       lateral (
-         select wholesale_eur_mwh, date_part('epoch', start - day_start)::integer / 900 as index
-         from hourly_prices
-         where start >= day_start and start < day_start + cardinality(values_wh) * interval '15 minutes'
-           and wholesale_eur_mwh > $4
-         order by start
-       ) as hour
-     where contract_id = $1 and date >= $2 and date < $3`,
-    [contractId, start, end, minimumEurMwh],
-  );
-  return hours;
-}
-
-/** The `{ dayCount, energyWh, costMicroCt }` of a period's fully priced days. */
-export function getPricedTotals(db, contractId, { start, end }) {
-  return queryRow(
-    db,
-    `select count(*) as day_count, coalesce(sum(energy_wh), 0) as energy_wh,
-       coalesce(sum(cost_micro_ct), 0) as cost_micro_ct
-     from consumption_days
-     where contract_id = $1 and date >= $2 and date < $3 and cost_micro_ct is not null`,
-    [contractId, start, end],
   );
 }

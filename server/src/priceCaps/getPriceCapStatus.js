@@ -6,7 +6,10 @@ import {
   toBerlinDate,
   validatePriceCapOrder,
 } from '@arnika/domain';
-import { getPricedTotals, listHourlyUsage } from '../consumption/queries.js';
+import {
+  getPricedTotals,
+  listExpensiveHours,
+} from '../consumption/historyQueries.js';
 import { requireCurrentContract } from '../contracts/currentContract.js';
 import { listPriceCaps } from '../prices/queries.js';
 import { listPriceCapOffers } from '../tariffs/queries.js';
@@ -27,7 +30,7 @@ async function addHistory(db, contract, offers, now) {
   );
   const [{ dayCount }, hours] = await Promise.all([
     getPricedTotals(db, contract.id, period),
-    listHourlyUsage(db, contract.id, period, minimumEurMwh),
+    listExpensiveHours(db, contract.id, period, minimumEurMwh),
   ]);
   return offers.map(offer => ({
     ...offer,
