@@ -1,3 +1,4 @@
+export * from './accountDeletion.js';
 export * from './legalPages.js';
 export * from './signUp.js';
 export * from './supplierName.js';

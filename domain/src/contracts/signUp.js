@@ -1,4 +1,4 @@
-import { addDays, addMonths } from '../time/calendar.js';
+import { addDays, addMonths, getNextMonthStart } from '../time/calendar.js';
 
 export const METER_TYPES = ['standard', 'smart'];
 export const TARIFFS = ['fixed', 'dynamic'];
@@ -37,6 +37,13 @@ export function validateYearlyKwh(yearlyKwh) {
   };
 }
 
+/** A violation unless the meter type can be billed on the tariff. */
+export function validateTariff(tariff, meterType) {
+  return tariff === 'dynamic' && meterType !== 'smart'
+    ? { code: 'DYNAMIC_TARIFF_NEEDS_SMART_METER', field: 'tariff' }
+    : null;
+}
+
 /** The first violation in a request for a quote. */
 export function validateQuoteRequest({
   postcode,
@@ -44,10 +51,30 @@ export function validateQuoteRequest({
   meterType,
   tariff,
 }) {
-  if (tariff === 'dynamic' && meterType !== 'smart') {
-    return { code: 'DYNAMIC_TARIFF_NEEDS_SMART_METER', field: 'tariff' };
-  }
-  return validatePostcode(postcode) ?? validateYearlyKwh(yearlyKwh);
+  return (
+    validatePostcode(postcode) ??
+    validateYearlyKwh(yearlyKwh) ??
+    validateTariff(tariff, meterType)
+  );
+}
+
+/** A violation if the prices that the customer was shown are no longer the quote's. */
+export function validateQuotedPrices(quotedPrices, quote) {
+  return Object.entries(quotedPrices).every(
+    ([key, price]) => price === quote[key],
+  )
+    ? null
+    : { code: 'PRICES_CHANGED', field: 'tariff' };
+}
+
+/** A violation if text is blank. */
+export function validateRequiredText(text) {
+  return text.trim() === '' ? { code: 'VALUE_REQUIRED' } : null;
+}
+
+/** A violation unless the customer has given a consent that the order needs. */
+export function validateOrderConsent(isGiven) {
+  return isGiven ? null : { code: 'ORDER_CONSENT_MISSING' };
 }
 
 /** A meter number in upper case and without spaces. */
@@ -68,6 +95,11 @@ export function getStartDateLimits(today) {
     earliestDate: addDays(today, SWITCH_LEAD_DAY_COUNT),
     latestDate: addMonths(today, MAX_LEAD_MONTH_COUNT),
   };
+}
+
+/** The first possible 1st of a month, on which most previous contracts can end. */
+export function getSuggestedStartDate(today) {
+  return getNextMonthStart(addDays(getStartDateLimits(today).earliestDate, -1));
 }
 
 /** A violation unless startDate is within getStartDateLimits. */

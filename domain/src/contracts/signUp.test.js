@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  getSuggestedStartDate,
   validateMeterNumber,
   validatePostcode,
   validateStartDate,
@@ -40,3 +41,12 @@ test('accepts a postcode with a leading zero', () => {
 test('accepts a meter number in the groups that are printed on the meter', () => {
   assert.equal(validateMeterNumber('1 emh00 1234 5678'), null);
 });
+
+for (const [today, expectedDate] of [
+  ['2023-12-18', '2024-01-01'],
+  ['2023-12-19', '2024-02-01'],
+]) {
+  test(`suggests a start on ${expectedDate} for an order of ${today}`, () => {
+    assert.equal(getSuggestedStartDate(today), expectedDate);
+  });
+}

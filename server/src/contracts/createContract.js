@@ -2,9 +2,10 @@ import {
   DAY_MS,
   toBerlinDate,
   validateMeterNumber,
+  validateQuotedPrices,
   validateStartDate,
 } from '@arnika/domain';
-import { lockCustomer, updateCustomer } from '../customers/queries.js';
+import { lockLoggedInCustomer, updateCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { saveDeposit } from '../deposit/queries.js';
 import { ConflictError, throwIfInvalid } from '../errors.js';
@@ -12,6 +13,7 @@ import {
   savePaymentMethod,
   verifyPaymentDetails,
 } from '../payments/paymentMethods.js';
+import { recordReferral } from '../referrals/recordReferral.js';
 import { enforceRateLimit } from '../security/rateLimits.js';
 import { enqueueSupplierNotice } from '../switches/supplierNotice.js';
 import { createQuote } from './createQuote.js';
@@ -28,7 +30,8 @@ const MAX_DAILY_ORDER_COUNT = 50;
 async function validateOrder(context, { customerId, order }, today) {
   const quote = await createQuote(context, order);
   throwIfInvalid(
-    validateMeterNumber(order.meterNumber) ??
+    validateQuotedPrices(order.quotedPrices ?? {}, quote) ??
+      validateMeterNumber(order.meterNumber) ??
       validateStartDate(order.startDate, today),
   );
   await enforceRateLimit(context, {
@@ -65,7 +68,7 @@ export async function createContract(context, request) {
   const { quote, paymentMethod } = await validateOrder(context, request, today);
 
   return runTransaction(context.pool, async db => {
-    await lockCustomer(db, customerId);
+    await lockLoggedInCustomer(db, customerId);
     const currentContract = await findCurrentContract(db, customerId, now);
     if (idempotencyKey && currentContract?.idempotencyKey === idempotencyKey) {
       return currentContract;
@@ -89,6 +92,12 @@ export async function createContract(context, request) {
       amountEur: quote.depositEur,
       recommendedEur: quote.recommendedEur,
     });
+    await recordReferral(
+      db,
+      context.config,
+      { referralCode: order.referralCode, customer, contract },
+      now,
+    );
     await enqueueOrderEmail(db, { customer, contract, quote, paymentMethod });
     await enqueueSupplierNotice(db, contract, 'cancellation');
     return findCurrentContract(db, customerId, now);

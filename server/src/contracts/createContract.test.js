@@ -64,6 +64,17 @@ const INVALID_ORDERS = [
   ['0 kWh', { yearlyKwh: 0 }, 'yearlyKwh'],
   ['a postcode of four digits', { postcode: '1011' }, 'postcode'],
   ['the dynamic tariff on a standard meter', { tariff: 'dynamic' }, 'tariff'],
+  [
+    'prices that have changed since the quote',
+    {
+      quotedPrices: {
+        workPriceCt: 29,
+        baseFeeEur: 10,
+        dynamicComponentCt: null,
+      },
+    },
+    'tariff',
+  ],
   ['a blank name', { name: '  ' }, 'name'],
   ['a NUL byte in the street', { street: 'Allee\u0000 1' }, 'street'],
   ['a city of 101 characters', { city: 'a'.repeat(101) }, 'city'],

@@ -32,6 +32,9 @@ export const orderSchema = quoteRequestSchema.extend({
   previousSupplier: createTextSchema(MAX_DETAIL_LENGTH),
   startDate: z.iso.date('DATE_INVALID'),
   paymentMethod: paymentDetailsSchema,
+  quotedPrices: quoteSchema
+    .pick({ workPriceCt: true, baseFeeEur: true, dynamicComponentCt: true })
+    .optional(),
   referralCode: z.string().max(MAX_DETAIL_LENGTH).nullish(),
 });
 

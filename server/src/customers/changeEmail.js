@@ -6,7 +6,7 @@ import {
 import { queryRow, runTransaction } from '../database/query.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { ConflictError, ValidationError } from '../errors.js';
-import { findCustomer } from './queries.js';
+import { findCustomer, lockLoggedInCustomer } from './queries.js';
 
 // A code works only for the customer who asked for it, and never as a log-in code.
 function getCodePurpose(customerId) {
@@ -57,6 +57,7 @@ export async function confirmEmailChange(context, { customerId, email, code }) {
     code,
   });
   return runTransaction(context.pool, async db => {
+    await lockLoggedInCustomer(db, customerId);
     await enqueueCustomerEmail(db, customerId, {
       template: 'account.emailChangedEmail',
       values: { newEmail: email },

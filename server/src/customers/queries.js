@@ -1,4 +1,5 @@
 import { executeStatement, queryRow } from '../database/query.js';
+import { UnauthorizedError } from '../errors.js';
 import { createReadableCode } from '../security/secrets.js';
 
 const REFERRAL_CODE_LENGTH = 8;
@@ -14,6 +15,15 @@ export function lockCustomer(db, customerId) {
     'select * from customers where id = $1 for no key update',
     [customerId],
   );
+}
+
+/** Like lockCustomer. Throws a 401 if the account was deleted during the request. */
+export async function lockLoggedInCustomer(db, customerId) {
+  const customer = await lockCustomer(db, customerId);
+  if (customer.deletedAt) {
+    throw new UnauthorizedError();
+  }
+  return customer;
 }
 
 export function findCustomerByEmail(db, email) {
@@ -41,5 +51,15 @@ export function updateCustomer(db, customerId, { name, language }) {
      where id = $1
      returning *`,
     [customerId, name, language],
+  );
+}
+
+/** Empties the row that invoices refer to. A code that the customer has shared stops working. */
+export function markCustomerDeleted(db, customerId, now) {
+  return executeStatement(
+    db,
+    `update customers set email = null, name = null, referral_code = $2, deleted_at = $3
+     where id = $1`,
+    [customerId, createReadableCode(REFERRAL_CODE_LENGTH), now],
   );
 }

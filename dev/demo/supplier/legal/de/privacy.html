@@ -21,8 +21,9 @@
 </p>
 <h2>Wie lange wir sie aufbewahren</h2>
 <p>
-  Bis du dein Konto löschst. Verträge, Rechnungen und Zahlungsbelege bewahren
-  wir so lange auf, wie es das Steuer- und Handelsrecht verlangt.
+  Bis du dein Konto löschst. Verträge, Rechnungen und Zahlungsbelege samt den
+  verwendeten Konten und Mandaten bewahren wir so lange auf, wie es das Steuer-
+  und Handelsrecht verlangt.
 </p>
 <h2>Deine Rechte</h2>
 <p>

@@ -26,7 +26,7 @@
   An jedem Monatsersten der Lieferzeit buchen wir einen Abschlag ab. Nach
   jeweils zwölf Monaten und zum Vertragsende verrechnen wir deine Abschläge mit
   deinen tatsächlichen Kosten. Die Differenz wird 14 Tage später fällig oder
-  erstattet.
+  erstattet. Lastschriften kündigen wir mindestens einen Tag vorher an.
 </p>
 <h2>5. Zählerstände</h2>
 <p>

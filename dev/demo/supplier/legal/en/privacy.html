@@ -18,8 +18,9 @@
 </p>
 <h2>How long we keep it</h2>
 <p>
-  Until you delete your account. Contracts, invoices and payment records are
-  kept for as long as tax and commercial law require.
+  Until you delete your account. Contracts, invoices and payment records, with
+  the accounts and mandates that they used, are kept for as long as tax and
+  commercial law require.
 </p>
 <h2>Your rights</h2>
 <p>

@@ -22,7 +22,8 @@
 <p>
   We collect a deposit on the 1st of each month of supply. After every twelve
   months, and when the contract ends, we set your deposits against your actual
-  cost. The balance is due or refunded 14 days later.
+  cost. The balance is due or refunded 14 days later. We announce each direct
+  debit at least one day ahead.
 </p>
 <h2>5. Meter readings</h2>
 <p>
