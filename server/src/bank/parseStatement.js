@@ -72,7 +72,8 @@ function createParser(entries) {
       parser.fail(`elements are nested deeper than ${MAX_NESTING_DEPTH}`);
     }
     if (name === RECORD_NAMES_BY_PARENT.get(parentName)) {
-      const child = { children: [] };
+      const child = {};
+      record.children ??= [];
       record.children.push(child);
       stack.push({
         name,
@@ -131,13 +132,11 @@ export async function parseStatement(chunks) {
     parser.write(chunk);
   }
   parser.close();
-  return entries.flatMap(({ children: detailGroups, ...entry }) =>
-    detailGroups.length === 0
-      ? { ...entry, transactions: [] }
-      : detailGroups.map(({ children, ...batchIds }) => ({
-          ...entry,
-          ...batchIds,
-          transactions: children,
-        })),
+  return entries.flatMap(({ children: detailGroups = [{}], ...entry }) =>
+    detailGroups.map(({ children: transactions = [], ...batchIds }) => ({
+      ...entry,
+      ...batchIds,
+      transactions,
+    })),
   );
 }
