@@ -3,7 +3,7 @@
 create extension if not exists pg_trgm;
 create extension if not exists unaccent;
 
--- An index needs an immutable function, which unaccent is not declared to be.
+-- A generated column needs an immutable function, which unaccent is not declared to be.
 create function normalize_search_text(input text) returns text
   language sql immutable strict parallel safe
   return lower(unaccent('unaccent', input));
@@ -52,9 +52,13 @@ create table chat_messages (
 create index on chat_messages (customer_id, sender) where read_at is null;
 create index on chat_messages (photo_id) where photo_id is not null;
 
--- The console's search. fastupdate's pending list would be scanned by each query.
+-- What the console's search matches. The name is there twice, so that
+-- "Lindner, Mara" finds Mara Lindner.
+alter table customers add column search_text text generated always as (
+  normalize_search_text(coalesce(' ' || name || ' ' || name, '') || ' ' || email)
+) stored;
+
+-- With fastupdate each search would also scan a list of pending entries.
+create index on customers using gin (search_text gin_trgm_ops) with (fastupdate = off);
 create index on chat_messages using gin (search_words) with (fastupdate = off);
-create index customers_search_text on customers using gin (
-  normalize_search_text(coalesce(' ' || name || ' ' || name, '') || ' ' || email) gin_trgm_ops
-) with (fastupdate = off);
-create index contracts_search_meter_number on contracts (meter_number);
+create index on contracts (meter_number);

@@ -55,6 +55,29 @@ export function getCatchUpCursor({ messages, fetchedMessageId }) {
     : fetchedMessageId;
 }
 
+/**
+ * Fetches what thread lacks: the newest page at first, later every missed one.
+ * Resolves to a function that adds the result to a Thread, because pushed
+ * messages may change the client's thread in the meantime.
+ */
+export async function fetchThreadUpdate(
+  thread,
+  { fetchHistoryPage, fetchPageAfter },
+) {
+  if (thread.fetchedMessageId === null) {
+    const page = await fetchHistoryPage();
+    return currentThread => addHistoryPage(currentThread, page);
+  }
+  const pages = [];
+  let after = getCatchUpCursor(thread);
+  while (after !== null) {
+    const page = await fetchPageAfter(after);
+    pages.push(page);
+    after = page.nextCursor;
+  }
+  return currentThread => pages.reduce(addCatchUpPage, currentThread);
+}
+
 /** Applies the payload of a `message:read` event. */
 export function applyReadReceipt(thread, { messageIds, readAt }) {
   const readMessages = thread.messages
@@ -63,10 +86,17 @@ export function applyReadReceipt(thread, { messageIds, readAt }) {
   return addMessages(thread, readMessages);
 }
 
-/** The messages of sender that the other side has not read. */
-export function listUnreadMessages({ messages }, sender) {
-  return messages.filter(
-    message => message.sender === sender && !message.readAt,
+/** The ids of sender's messages that the other side has not read. */
+export function listUnreadIds({ messages }, sender) {
+  return messages
+    .filter(message => message.sender === sender && !message.readAt)
+    .map(message => message.id);
+}
+
+/** The queuedItems that thread lacks. A message can arrive before its acknowledgement. */
+export function listUnsentItems({ messages }, queuedItems) {
+  return queuedItems.filter(({ idempotencyKey }) =>
+    messages.every(message => message.idempotencyKey !== idempotencyKey),
   );
 }
 

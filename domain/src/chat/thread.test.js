@@ -8,9 +8,11 @@ import {
   addMessages,
   applyReadReceipt,
   EMPTY_THREAD,
+  fetchThreadUpdate,
   getCatchUpCursor,
   isFirstMessageOfDay,
-  listUnreadMessages,
+  listUnreadIds,
+  listUnsentItems,
 } from './thread.js';
 
 const READ_AT = '2024-01-01T10:00:00.000Z';
@@ -50,7 +52,7 @@ test('marks only the messages that a receipt names', () => {
     { messageIds: [2], readAt: READ_AT },
   );
 
-  assert.deepEqual(listUnreadMessages(thread, 'agent').map(getId), [1]);
+  assert.deepEqual(listUnreadIds(thread, 'agent'), [1]);
 });
 
 test('catches up from the last fetched message, not from a later pushed one', () => {
@@ -90,6 +92,32 @@ test('keeps the cursor when an older page is added', () => {
   });
 
   assert.equal(getCatchUpCursor(thread), 8);
+});
+
+test('fetches every missed page', async () => {
+  const thread = createThread([createRead(3)]);
+  const pages = {
+    3: { items: [createUnread(5)], nextCursor: '5' },
+    5: { items: [createUnread(8)], nextCursor: null },
+  };
+
+  const applyUpdate = await fetchThreadUpdate(thread, {
+    fetchPageAfter: async after => pages[after],
+  });
+
+  assert.deepEqual(applyUpdate(thread).messages.map(getId), [3, 5, 8]);
+});
+
+test('leaves out a queued item whose message has arrived', () => {
+  const thread = createThread([{ id: 1, idempotencyKey: 'first' }]);
+  const queuedItems = [
+    { idempotencyKey: 'first' },
+    { idempotencyKey: 'second' },
+  ];
+
+  assert.deepEqual(listUnsentItems(thread, queuedItems), [
+    { idempotencyKey: 'second' },
+  ]);
 });
 
 test('starts a day at midnight in Berlin', () => {

@@ -7,6 +7,5 @@ export default async function registerConsoleRoutes(app) {
     prefix: '/console',
     root: join(import.meta.dirname, '../../../console/dist'),
     redirect: true,
-    suppressWarning: true,
   });
 }

@@ -5,11 +5,7 @@ import { buildSummarySql, CONVERSATION_PAGE_SQL } from './queries.js';
 const TRIGRAM_LENGTH = 3;
 
 const MATCH_CONDITIONS_SQL = [
-  // The expression of the index customers_search_text. It has the name twice,
-  // so that "Lindner, Mara" finds Mara Lindner.
-  `select id from customers
-   where normalize_search_text(coalesce(' ' || name || ' ' || name, '') || ' ' || email)
-     like normalize_search_text($2)`,
+  'select id from customers where search_text like normalize_search_text($2)',
   'select customer_id from contracts where contract_number = $3 or meter_number = $4',
   `select customer_id from chat_messages
    where search_words @@ plainto_tsquery('simple', normalize_search_text($5))`,
