@@ -1,0 +1,8 @@
+/** A decorative icon; path comes from @mdi/js. */
+export default function Icon({ path }) {
+  return (
+    <svg className="icon" viewBox="0 0 24 24" aria-hidden="true">
+      <path d={path} />
+    </svg>
+  );
+}
