@@ -1,2 +1,3 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
+import ChatScreen from './ChatScreen';
+
+export default [{ name: 'Chat', component: ChatScreen }];

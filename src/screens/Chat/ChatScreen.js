@@ -1,0 +1,73 @@
+import { EMPTY_THREAD } from '@arnika/domain';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Caption,
+  EmptyState,
+  ResourceView,
+  Screen,
+  StaleNotice,
+} from '../../components';
+import { useChat, useChatRateLimit } from '../../stores/chat';
+import { useIsOnline } from '../../stores/connectivity';
+import { useQueueItems } from '../../stores/offlineQueue';
+import Composer from './Composer';
+import { listThreadRows } from './listThreadRows';
+import MessageList from './MessageList';
+import { useReadReceipts } from './useReadReceipts';
+
+function Placeholder({ chat }) {
+  const { t } = useTranslation();
+  return chat.data ? (
+    <EmptyState
+      icon="forum-outline"
+      title={t('chat.empty.title')}
+      message={t('chat.empty.message')}
+    />
+  ) : (
+    <ResourceView resource={chat} skeletonHeights={[64, 88, 64]} />
+  );
+}
+
+export default function ChatScreen() {
+  const { t } = useTranslation();
+  const chat = useChat();
+  const thread = chat.data ?? EMPTY_THREAD;
+  const queueItems = useQueueItems('chatMessage');
+  const isOnline = useIsOnline();
+  const isRateLimited = useChatRateLimit(({ idempotencyKey }) =>
+    queueItems.some(item => item.idempotencyKey === idempotencyKey),
+  );
+  const rows = useMemo(
+    () => listThreadRows(thread, queueItems),
+    [thread, queueItems],
+  );
+  const hasRows = rows.length > 0;
+
+  useReadReceipts(thread);
+
+  return (
+    <Screen
+      title={t('chat.title')}
+      isScrollable={!hasRows}
+      onRefresh={chat.refresh}
+      footer={
+        <>
+          <StaleNotice resource={chat} />
+          {!isOnline && <Caption align="center">{t('chat.offline')}</Caption>}
+          {isRateLimited && (
+            <Banner tone="warning" message={t('chat.rateLimited')} />
+          )}
+          <Composer />
+        </>
+      }
+    >
+      {hasRows ? (
+        <MessageList rows={rows} olderCursor={thread.olderCursor} />
+      ) : (
+        <Placeholder chat={chat} />
+      )}
+    </Screen>
+  );
+}
