@@ -47,3 +47,4 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as TextButton } from './TextButton';
 export { default as TextField } from './TextField';
 export { default as TimeField } from './TimeField';
+export { default as WebPage } from './WebPage';

@@ -24,6 +24,9 @@ function getBarPaint(bar, isSelected) {
 }
 
 function Bar({ bar, index, isSelected, layout }) {
+  if (bar.isBlank) {
+    return null;
+  }
   const { barWidth, bottom, getColumnCenter, getY } = layout;
   const centerX = getColumnCenter(index);
   const zeroY = getY(0);

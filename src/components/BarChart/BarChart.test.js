@@ -78,6 +78,14 @@ test('draws a missing value differently from zero', () => {
   expect(screen.getAllByTestId('chart-missing-bar')).toHaveLength(1);
 });
 
+test('does not mark a blank bar as missing', () => {
+  renderComponent(
+    <BarChart bars={[{ value: null, isBlank: true }]} describeBar={() => ''} />,
+  );
+
+  expect(screen.queryByTestId('chart-missing-bar')).toBeNull();
+});
+
 describe('getAxisTicks', () => {
   test.each([
     [

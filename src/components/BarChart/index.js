@@ -16,6 +16,7 @@ const WIDTH_BEFORE_LAYOUT = 300;
  *
  * @typedef {object} ChartBar
  * @property {number | null} value null is missing, drawn as a ring on the axis.
+ * @property {boolean} [isBlank] Draws nothing, as for a day in the future.
  * @property {string} [axisLabel] Give it to as many bars as fit.
  * @property {boolean} [isEstimated] Outlined instead of filled.
  * @property {boolean} [isHighlighted] Green, with a dot above.
