@@ -38,6 +38,7 @@ export async function signUpWithDevices(server, order) {
   const customer = await server.signUp({
     meterType: 'smart',
     tariff: 'dynamic',
+    isConfirmed: false,
     ...order,
   });
   const { items } = await requireSuccess(

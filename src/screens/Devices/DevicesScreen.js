@@ -1,7 +1,72 @@
+import { canUseDevices } from '@arnika/domain';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { Button, EmptyState, ResourceView, Screen } from '../../components';
+import { useIsOnline } from '../../stores/connectivity';
+import { useConfig } from '../../stores/useConfig';
+import { useHome } from '../../stores/useHome';
+import DeviceCard from './DeviceCard';
+import { useDevices } from './deviceResources';
+import DevicesUnavailable from './DevicesUnavailable';
 
-export default function DevicesScreen() {
+function DeviceList({ devices, contract, connectAction }) {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Devices')} />;
+  const cards = devices.map(device => (
+    <DeviceCard key={device.id} device={device} />
+  ));
+  // contract is undefined until Home has loaded.
+  if (contract !== undefined && !canUseDevices(contract)) {
+    return (
+      <>
+        <DevicesUnavailable contract={contract} />
+        {cards}
+      </>
+    );
+  }
+  if (devices.length === 0) {
+    const name = connectAction ? 'empty' : 'noVendors';
+    return (
+      <EmptyState
+        icon="ev-station"
+        title={t(`devices.${name}.title`)}
+        message={t(`devices.${name}.message`)}
+        action={connectAction}
+      />
+    );
+  }
+  return (
+    <>
+      {cards}
+      {connectAction && <Button variant="outlined" {...connectAction} />}
+    </>
+  );
+}
+
+export default function DevicesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const devices = useDevices();
+  const { data: home } = useHome();
+  const { data: config } = useConfig();
+  const isOnline = useIsOnline();
+
+  const connectAction = {
+    icon: 'plus',
+    label: t('devices.connect.title'),
+    isDisabled: !isOnline || !config,
+    onPress: () => navigation.navigate('ConnectDevice'),
+  };
+  const hasNoVendors = config?.deviceVendors.length === 0;
+
+  return (
+    <Screen title={t('common.tabs.Devices')} onRefresh={devices.refresh}>
+      <ResourceView resource={devices} skeletonHeights={[170, 150, 150]}>
+        {({ items }) => (
+          <DeviceList
+            devices={items}
+            contract={home?.contract}
+            connectAction={hasNoVendors ? null : connectAction}
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
 }
