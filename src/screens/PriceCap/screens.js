@@ -1,2 +1,3 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
+import PriceCapScreen from './PriceCapScreen';
+
+export default [{ name: 'PriceCap', component: PriceCapScreen }];

@@ -1,2 +1,7 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
+import PriceAlertsScreen from './PriceAlertsScreen';
+import PricesScreen from './PricesScreen';
+
+export default [
+  { name: 'Prices', component: PricesScreen },
+  { name: 'PriceAlerts', component: PriceAlertsScreen },
+];
