@@ -8,6 +8,7 @@ await runProcess(async () => {
   const { result } = concurrently(
     [
       { name: 'server', command: 'npm run --silent dev:server' },
+      { name: 'console', command: 'npm run --silent dev:console' },
       { name: 'metro', command: 'npm run --silent dev:metro' },
       { name: 'preview', command: 'npm run --silent dev:preview' },
     ],

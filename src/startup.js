@@ -8,6 +8,7 @@ import {
   subscribeToResume,
 } from './stores/connectivity';
 import { restoreLanguage } from './stores/language';
+import { useThresholdsByCustomer } from './stores/priceAlerts';
 import { useQueue } from './stores/queueItems';
 import {
   clearResources,
@@ -21,6 +22,7 @@ async function restoreState(deviceLanguage) {
     useClock.persist.rehydrate(),
     useSession.persist.rehydrate(),
     useQueue.persist.rehydrate(),
+    useThresholdsByCustomer.persist.rehydrate(),
     restoreLanguage(deviceLanguage),
     restoreResources(),
   ]);

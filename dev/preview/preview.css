@@ -29,6 +29,11 @@ body {
   outline: none;
 }
 
+/* As on a phone, a multiline field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 #phone {
   position: relative;
   max-width: 430px;

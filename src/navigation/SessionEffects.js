@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useSocketEvent } from '../api/socket';
 import { useChatSync } from '../screens/Chat/useChatSync';
+import { useDeviceUpdates } from '../screens/Devices/deviceResources';
 import { usePriceAlertScheduling } from '../screens/Prices/usePriceAlertScheduling';
 import { subscribeToResume } from '../stores/connectivity';
 import { syncLanguage } from '../stores/language';
@@ -43,6 +44,7 @@ export default function SessionEffects() {
   useOfflineChangeDelivery();
   useSessionRefresh();
   useChatSync();
+  useDeviceUpdates();
   usePriceAlertScheduling();
   return null;
 }

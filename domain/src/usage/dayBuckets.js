@@ -64,16 +64,16 @@ export function listHourBuckets(model, date, dayUsage) {
   });
 }
 
-/** One bucket per quarter hour, from the day's values and the customer's price per hour. */
-export function listIntervalBuckets(
-  { contract },
-  date,
-  { valuesWh, hourlyPricesCt },
-) {
-  const values = Array.from({ length: countIntervals(date) }, (_, index) => ({
-    energyWh: valuesWh[index] ?? null,
-    priceCt: hourlyPricesCt[Math.floor(index / INTERVALS_PER_HOUR)],
-  }));
+/** One bucket per quarter hour. consumptionDay is undefined if nothing was delivered. */
+export function listIntervalBuckets({ contract }, date, consumptionDay) {
+  const values = Array.from({ length: countIntervals(date) }, (_, index) => {
+    const hour = Math.floor(index / INTERVALS_PER_HOUR);
+    const priceMilliCt = consumptionDay?.pricesMilliCt[hour] ?? null;
+    return {
+      energyWh: consumptionDay?.valuesWh[index] ?? null,
+      priceCt: priceMilliCt === null ? null : priceMilliCt / 1000,
+    };
+  });
   return createBuckets({
     contract,
     date,

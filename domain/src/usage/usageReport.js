@@ -71,11 +71,11 @@ function splitMonth(input, month) {
 }
 
 function splitDay(input, day) {
-  const { model, deposits, date, dayIntervals } = input;
+  const { model, deposits, date, consumptionDay } = input;
   const hasIntervals =
     model.contract.meterType === 'smart' && date >= model.intervalPeriod.start;
   const buckets = hasIntervals
-    ? listIntervalBuckets(model, date, dayIntervals)
+    ? listIntervalBuckets(model, date, consumptionDay)
     : listHourBuckets(model, date, measurePeriod(input, day));
   const depositEur = getDailyDepositEur(model.contract, deposits, date);
   return {
@@ -97,7 +97,7 @@ function splitDay(input, day) {
  * @param {object[]} request.deposits The deposit history.
  * @param {object[]} request.intervalTotalsByDate IntervalTotals with a `date`,
  *   per day or, for a year, per month.
- * @param {{ valuesWh: Array, hourlyPricesCt: Array }} [request.dayIntervals]
+ * @param {{ valuesWh: Array, pricesMilliCt: Array }} [request.consumptionDay]
  *   For a smart meter's day.
  */
 export function createUsageReport(request) {

@@ -15,7 +15,7 @@ const deposits = [
 function createReport(
   range,
   date,
-  { intervalTotalsByDate = [], dayIntervals, ...modelOptions } = {},
+  { intervalTotalsByDate = [], consumptionDay, ...modelOptions } = {},
 ) {
   return createUsageReport({
     model: createModel(modelOptions),
@@ -23,7 +23,7 @@ function createReport(
     date,
     deposits,
     intervalTotalsByDate,
-    dayIntervals,
+    consumptionDay,
   });
 }
 
@@ -187,14 +187,14 @@ describe('a smart meter', () => {
   });
 
   test("prices a quarter hour at its hour's price, also below zero", () => {
-    const dayIntervals = {
+    const consumptionDay = {
       valuesWh: [100, null, 0, 0, 250],
-      hourlyPricesCt: new Array(24).fill(20).with(1, -1.5),
+      pricesMilliCt: [20_000, -1500],
     };
 
     const { buckets } = createReport('day', '2025-01-02', {
       contract,
-      dayIntervals,
+      consumptionDay,
     });
 
     assert.deepEqual(

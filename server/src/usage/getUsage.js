@@ -1,32 +1,13 @@
 import {
   createUsageReport,
   getCalendarPeriod,
-  getDayEnd,
-  getDayStart,
-  listDayPricesCt,
   toBerlinDate,
 } from '@arnika/domain';
+import { listPricedDays } from '../consumption/queries.js';
 import { requireCurrentContract } from '../contracts/currentContract.js';
 import { listDeposits } from '../deposit/queries.js';
-import { listHourlyPrices, listPriceCaps } from '../prices/queries.js';
 import { loadUsageModel } from './loadUsageModel.js';
-import { listDayValuesWh, listIntervalTotals } from './queries.js';
-
-async function loadDayIntervals(db, contract, date) {
-  const [valuesWh, priceCaps, hourlyPrices] = await Promise.all([
-    listDayValuesWh(db, contract.id, date),
-    listPriceCaps(db, contract.id),
-    listHourlyPrices(db, getDayStart(date), getDayEnd(date)),
-  ]);
-  return {
-    valuesWh,
-    hourlyPricesCt: listDayPricesCt(
-      { contract, priceCaps },
-      date,
-      hourlyPrices,
-    ),
-  };
-}
+import { listIntervalTotals } from './queries.js';
 
 export async function getUsage(
   { pool, clock },
@@ -37,14 +18,14 @@ export async function getUsage(
   const isSmartMeter = contract.meterType === 'smart';
   const period = getCalendarPeriod(range, date);
   const unit = range === 'year' ? 'month' : 'day';
-  const [model, deposits, intervalTotalsByDate, dayIntervals] =
+  const [model, deposits, intervalTotalsByDate, [consumptionDay]] =
     await Promise.all([
       loadUsageModel(pool, contract, now),
       listDeposits(pool, contract.id),
       isSmartMeter ? listIntervalTotals(pool, contract.id, period, unit) : [],
       isSmartMeter && range === 'day'
-        ? loadDayIntervals(pool, contract, date)
-        : null,
+        ? listPricedDays(pool, contract.id, period)
+        : [],
     ]);
   return createUsageReport({
     model,
@@ -52,6 +33,6 @@ export async function getUsage(
     date,
     deposits,
     intervalTotalsByDate,
-    dayIntervals,
+    consumptionDay,
   });
 }

@@ -40,13 +40,3 @@ export function getIntervalSummary(db, contractId, recentStart) {
     [contractId, recentStart],
   );
 }
-
-/** A day's Wh per quarter hour; empty if nothing was delivered. */
-export async function listDayValuesWh(db, contractId, date) {
-  const day = await queryRow(
-    db,
-    'select values_wh from consumption_days where contract_id = $1 and date = $2',
-    [contractId, date],
-  );
-  return day?.valuesWh ?? [];
-}

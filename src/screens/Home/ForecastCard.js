@@ -42,7 +42,7 @@ export default function ForecastCard({
         <Button
           variant="outlined"
           label={t('home.forecast.adjust')}
-          onPress={() => navigation.navigate('Billing')}
+          onPress={() => navigation.navigate('Billing', { tab: 'overview' })}
         />
       )}
     </SectionCard>

@@ -5,6 +5,7 @@ import { colors, LIMITED_FONT_SCALE } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import { useNow } from '../../stores/clock';
 import { useCustomer } from '../../stores/session';
+import ChatButton from '../Chat/ChatButton';
 
 function getDayPart(hour) {
   if (hour >= 4 && hour < 12) {
@@ -39,6 +40,7 @@ export default function Greeting() {
           {name}
         </AppText>
       </View>
+      <ChatButton />
     </Row>
   );
 }

@@ -2,6 +2,8 @@ import { ResourceView, Screen } from '../../components';
 import { colors } from '../../constants';
 import { invalidateResources } from '../../stores/resourceCache';
 import { useHome } from '../../stores/useHome';
+import ChargingSummary from '../Devices/ChargingSummary';
+import PaymentAlerts from '../Payments/PaymentAlerts';
 import ReadingAlerts from '../Readings/ReadingAlerts';
 import ForecastCard from './ForecastCard';
 import Greeting from './Greeting';
@@ -17,9 +19,11 @@ function HomeContent({ home }) {
   }
   return (
     <>
+      <PaymentAlerts />
       <ReadingAlerts readingRequest={readingRequest} />
       {contract.status === 'ended' && <NewContractRow />}
       <HomeTiles home={home} />
+      <ChargingSummary />
       <Shortcuts contract={contract} />
       {forecast && <ForecastCard home={home} />}
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, StatTile } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
+import CurrentPriceTile from '../Prices/CurrentPriceTile';
 
 export default function HomeTiles({ home: { contract, co2SavedKg } }) {
   const { t } = useTranslation();
@@ -10,6 +11,7 @@ export default function HomeTiles({ home: { contract, co2SavedKg } }) {
   const navigation = useNavigation();
   return (
     <Row align="stretch">
+      <CurrentPriceTile />
       {contract.tariff === 'fixed' && contract.status !== 'ended' && (
         <StatTile
           icon="lock-outline"

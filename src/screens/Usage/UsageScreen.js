@@ -13,6 +13,9 @@ import { invalidateResources } from '../../stores/resourceCache';
 import { useHome } from '../../stores/useHome';
 import { useResource } from '../../stores/useResource';
 import ReadingAlerts from '../Readings/ReadingAlerts';
+import ExportUsageButton from '../SmartMeter/ExportUsageButton';
+import LiveCard from '../SmartMeter/LiveCard';
+import TariffComparisonCard from '../SmartMeter/TariffComparisonCard';
 import PeriodPager from './PeriodPager';
 import UsagePeriod from './UsagePeriod';
 import UsageTotals from './UsageTotals';
@@ -38,6 +41,7 @@ function UsageContent({ home, range }) {
   return (
     <>
       <ReadingAlerts readingRequest={readingRequest} />
+      <LiveCard />
       <SectionCard title={t(`usage.cardTitle.${unit}`)} icon="chart-bar">
         <PeriodPager
           range={range}
@@ -58,6 +62,7 @@ function UsageContent({ home, range }) {
         </ResourceView>
       </SectionCard>
       {usage.data && <UsageTotals usage={usage.data} />}
+      <TariffComparisonCard range={range} date={start} />
       <ListRow
         icon="counter"
         title={t('readings.title')}
@@ -68,6 +73,9 @@ function UsageContent({ home, range }) {
         }
         onPress={() => navigation.navigate('Readings')}
       />
+      {typeof usage.data?.totalKwh === 'number' && (
+        <ExportUsageButton range={range} date={start} />
+      )}
     </>
   );
 }
