@@ -90,6 +90,8 @@ create table products (
   name localized_text not null,
   summary localized_text not null,
   description localized_text not null,
+  -- One feature a line.
+  features localized_text not null,
   price_eur numeric(12, 2) not null check (price_eur > 0),
   delivery_day_count integer not null check (delivery_day_count > 0),
   artwork_hash text not null,
@@ -128,10 +130,9 @@ create table store_orders (
   check ((voucher_id is null) = (voucher_eur = 0))
 );
 
--- In perks and solar_partners, key is the operator's identifier in the import file.
+-- In perks and solar_partners, id is the operator's identifier in the import file.
 create table perks (
-  id uuid primary key default gen_random_uuid(),
-  key text not null unique,
+  id text primary key,
   sort_index integer not null,
   partner text not null,
   category text not null,
@@ -143,8 +144,7 @@ create table perks (
 );
 
 create table solar_partners (
-  id uuid primary key default gen_random_uuid(),
-  key text not null unique,
+  id text primary key,
   sort_index integer not null,
   name text not null,
   email text not null,
@@ -158,7 +158,7 @@ create table solar_partners (
 create table solar_leads (
   id uuid primary key default gen_random_uuid(),
   customer_id uuid not null references customers,
-  partner_id uuid not null references solar_partners,
+  partner_id text not null references solar_partners,
   phone_preferred boolean not null,
   phone text,
   -- Also the time of the customer's consent.

@@ -16,27 +16,29 @@ export function calculateReferredCo2SavedKg(energyWh) {
   return Math.round(stepCount) * REFERRED_CO2_STEP_KG;
 }
 
-/** The supplied days of the last twelve months of supply up to today, a period per month. */
-export function listImpactMonths(contract, today) {
+function sumEnergyWh(entries) {
+  return entries.reduce((sum, entry) => sum + entry.energyWh, 0);
+}
+
+function listImpactMonths(contract, today) {
   const { start, end } = getSupplyPeriod(contract);
   const suppliedDays = { start, end: getEarlierDate(end, addDays(today, 1)) };
   return splitByMonth(suppliedDays).slice(-IMPACT_MONTH_COUNT);
 }
 
 /**
- * The CO₂ that a contract has saved, and its growth over listImpactMonths.
- * deliveredWh sums all intervals; monthlyTotals are those months' IntervalTotals.
+ * The CO₂ that a contract has saved, and its growth over the latest twelve
+ * months of supply. monthlyTotals holds each month's IntervalTotals.
  */
-export function createImpactReport(model, { deliveredWh, monthlyTotals }) {
-  const totalWh = measureTotalEnergyWh(model, deliveredWh);
+export function createImpactReport(model, monthlyTotals) {
+  const totalWh = measureTotalEnergyWh(model, sumEnergyWh(monthlyTotals));
   const usages = listImpactMonths(model.contract, model.today).map(period => {
     const intervalTotals = sumIntervalTotals(monthlyTotals, period);
     const { kwh, isEstimated } = measureUsage(model, period, intervalTotals);
     return { start: period.start, kwh, energyWh: toWh(kwh ?? 0), isEstimated };
   });
 
-  const recentWh = usages.reduce((sum, usage) => sum + usage.energyWh, 0);
-  let cumulativeWh = totalWh - recentWh;
+  let cumulativeWh = totalWh - sumEnergyWh(usages);
   const months = [];
   for (const { start, kwh, energyWh, isEstimated } of usages) {
     cumulativeWh += energyWh;

@@ -26,3 +26,8 @@ export function priceStoreOrder(items, voucherAmountEur = 0) {
   const totalEur = sumEur([subtotalEur, -voucherEur]);
   return { lines, subtotalEur, voucherEur, totalEur };
 }
+
+/** The working days until an order arrives, which ships as one parcel. */
+export function getDeliveryDayCount(lines) {
+  return Math.max(...lines.map(line => line.deliveryDayCount));
+}

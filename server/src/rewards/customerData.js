@@ -2,6 +2,7 @@ import { sumEur, toBerlinDate } from '@arnika/domain';
 import { executeStatement, queryRows } from '../database/query.js';
 import { describeReferral } from '../referrals/customerReferrals.js';
 import { listReferrals } from '../referrals/queries.js';
+import { deleteCartItems } from '../store/queries.js';
 import {
   getBalanceEur,
   listOpenVouchers,
@@ -57,9 +58,7 @@ export async function getUnspentRewards(db, customerId, now) {
  * referrer. Orders and the ledger are accounting records (HGB §257).
  */
 export async function deleteRewardData(db, customerId) {
-  await executeStatement(db, 'delete from cart_items where customer_id = $1', [
-    customerId,
-  ]);
+  await deleteCartItems(db, customerId);
   await executeStatement(db, 'delete from solar_leads where customer_id = $1', [
     customerId,
   ]);
