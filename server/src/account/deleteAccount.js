@@ -6,6 +6,7 @@ import {
   markCustomerDeleted,
 } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
+import { deleteDevicesData } from '../devices/customerData.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { ConflictError } from '../errors.js';
 import { disableReadingReminder } from '../meters/readingReminders.js';
@@ -33,6 +34,7 @@ export function deleteAccount({ pool, clock }, customerId) {
     });
     await deleteChatData(db, customerId);
     await deleteConsumptionData(db, customerId);
+    await deleteDevicesData(db, customerId);
     await deletePaymentData(db, customerId);
     await deleteRewardData(db, customerId);
     await deleteReadingsAndPhotos(db, customerId);

@@ -4,6 +4,7 @@ import { exportConsumptionData } from '../consumption/customerData.js';
 import { listContracts } from '../contracts/queries.js';
 import { getNotificationSettings } from '../customers/notificationSettings.js';
 import { findCustomer } from '../customers/queries.js';
+import { exportDevicesData } from '../devices/customerData.js';
 import { exportInvoiceData } from '../invoices/customerData.js';
 import { exportPaymentData } from '../payments/customerData.js';
 import { getPhotoPath } from '../photos/photos.js';
@@ -37,6 +38,7 @@ export async function exportAccount(context, customerId) {
     ...(await exportInvoiceData(pool, customerId)),
     ...(await exportPaymentData(pool, customerId, config)),
     ...(await exportRewardData(pool, customerId)),
+    ...(await exportDevicesData(pool, customerId)),
     ...(await exportChatData(pool, customerId)),
     ...(await exportConsumptionData(pool, customerId)),
   };

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import {
+  fetchNotificationSettings,
+  saveNotificationSettings,
+} from '../../api/profile';
+import {
+  Caption,
+  Card,
+  ResourceView,
+  Screen,
+  SectionTitle,
+  SwitchRow,
+} from '../../components';
+import { useIsOnline } from '../../stores/connectivity';
+import { setResource } from '../../stores/resourceCache';
+import { useHome } from '../../stores/useHome';
+import { useResource } from '../../stores/useResource';
+import { useAsyncAction } from '../../utils/useAsyncAction';
+import PriceAlertSettingsRow from '../Prices/PriceAlertSettingsRow';
+
+const RESOURCE_KEY = 'notificationSettings';
+
+export default function NotificationsScreen() {
+  const { t } = useTranslation();
+  const settings = useResource(RESOURCE_KEY, fetchNotificationSettings);
+  const hasSmartMeter = useHome().data?.contract?.meterType === 'smart';
+  const isOnline = useIsOnline();
+
+  const [saveReminder, isSaving] = useAsyncAction(
+    async readingReminderEnabled =>
+      setResource(
+        RESOURCE_KEY,
+        await saveNotificationSettings({ readingReminderEnabled }),
+      ),
+  );
+
+  return (
+    <Screen
+      title={t('profile.notifications.title')}
+      onRefresh={settings.refresh}
+    >
+      <SectionTitle title={t('profile.notifications.phoneSection')} />
+      <PriceAlertSettingsRow />
+      <SectionTitle title={t('profile.notifications.emailSection')} />
+      <ResourceView resource={settings} skeletonHeights={[74]}>
+        {({ readingReminderEnabled }) => (
+          <Card>
+            <SwitchRow
+              label={t('profile.notifications.reminder')}
+              caption={t(
+                hasSmartMeter
+                  ? 'profile.notifications.reminderNotNeeded'
+                  : 'profile.notifications.reminderCaption',
+              )}
+              value={readingReminderEnabled && !hasSmartMeter}
+              isDisabled={hasSmartMeter || isSaving || !isOnline}
+              onChange={saveReminder}
+            />
+          </Card>
+        )}
+      </ResourceView>
+      <Caption>{t('profile.notifications.mandatoryNote')}</Caption>
+    </Screen>
+  );
+}
