@@ -11,7 +11,7 @@ import {
   ScalePressable,
   StatusPill,
 } from '../../components';
-import { colors, radii, spacing, tones } from '../../constants';
+import { radii, spacing, tones } from '../../constants';
 import { useToday } from '../../stores/clock';
 import { describeClimate, MODE_ICONS } from './deviceDisplay';
 import { useWeekdayName } from './weekdays';
