@@ -5,7 +5,8 @@
   --green-on-dark: #4cc38a;
   --overlay-on-dark: rgb(255 255 255 / 14%);
   --divider: rgb(26 26 46 / 12%);
-  scrollbar-color: var(--divider) transparent;
+  scrollbar-color: var(--input-border) transparent;
+  text-rendering: geometricPrecision;
 }
 
 h1,

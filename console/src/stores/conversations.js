@@ -28,10 +28,10 @@ export function storeConversations(conversations) {
 }
 
 async function loadPage({ search, customerIds, nextCursor: cursor }) {
-  const request = fetchConversations({ search, cursor });
+  const request = { search, cursor };
   latestRequest = request;
   try {
-    const { items, nextCursor } = await request;
+    const { items, nextCursor } = await fetchConversations(request);
     if (request === latestRequest) {
       storeConversations(items);
       const pageIds = items.map(item => item.customerId);
@@ -51,8 +51,12 @@ export function loadFirstPage(search) {
   return loadPage({ search, customerIds: [] });
 }
 
-export function loadNextPage() {
-  return loadPage(useConversations.getState().list);
+export async function loadNextPage() {
+  const { list } = useConversations.getState();
+  // Scrolling the previous results must not cancel a new search.
+  if (list.search === latestRequest.search) {
+    await loadPage(list);
+  }
 }
 
 /** Starts over, because any conversation may have changed while the socket was down. */

@@ -6,7 +6,10 @@ import {
   IMAGE_BASE64,
   logInAgent,
 } from '../../../test/helpers/chatFlows.js';
-import { addReadings } from '../../../test/helpers/customerFlows.js';
+import {
+  addReadings,
+  CARD_DETAILS,
+} from '../../../test/helpers/customerFlows.js';
 import { setUpTestServer } from '../../../test/helpers/testServer.js';
 import checkChat from '../chat/checks.js';
 import { sendMessage } from '../chat/sendMessage.js';
@@ -160,6 +163,24 @@ test('shows the next deposit and the last reading', async () => {
     valueKwh: 1200.5,
     readAt: '2023-12-01',
   });
+});
+
+test('shows overdue invoices, and not paid ones', async () => {
+  const customer = await server.signUp({ paymentMethod: CARD_DETAILS });
+  await server.setClock('2024-01-01T12:00:00Z');
+  await server.api.put('/dev/billing', { outcome: 'fail' });
+  await server.setClock('2024-02-01T12:00:00Z');
+  await writeAs(customer);
+
+  const { overdueInvoices } = await getDetails(
+    await logInAgent(server),
+    customer,
+  );
+
+  assert.deepEqual(
+    overdueInvoices.map(({ totalEur, dueOn }) => [totalEur, dueOn]),
+    [[80, '2024-02-01']],
+  );
 });
 
 test('shows a customer without a contract', async () => {

@@ -24,6 +24,7 @@ export default function ContractCards({
   }
 
   const { status, tariff, workPriceCt, priceCapCt, endDate } = contract;
+  const { street, postcode, city } = contract;
   const statusPill = (
     <span className={`pill tone-${STATUS_TONES[status]}`}>
       {t('customer.status', { context: status })}
@@ -37,7 +38,7 @@ export default function ContractCards({
         rows={[
           [t('customer.contractNumber'), contract.contractNumber],
           [t('customer.status'), statusPill],
-          [t('customer.address'), contract.address],
+          [t('customer.address'), `${street}\n${postcode} ${city}`],
           [t('customer.startDate'), formatDate(contract.startDate, language)],
           [t('customer.endDate'), endDate && formatDate(endDate, language)],
           [

@@ -49,7 +49,7 @@
   font-weight: 700;
   overflow-wrap: anywhere;
   text-align: right;
-  text-wrap: balance;
+  white-space: pre-line;
 }
 
 /* Too narrow for three columns: the header's button shows the panel over the thread. */
