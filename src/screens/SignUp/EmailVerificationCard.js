@@ -1,14 +1,14 @@
-import { normalizeEmail, validateEmail } from '@arnika/domain';
+import { normalizeEmail } from '@arnika/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
   CodeForm,
-  FormTextField,
   SectionCard,
   TextButton,
 } from '../../components';
+import EmailField from '../../components/EmailField';
 import { useFormSubmit } from '../../utils/useFormSubmit';
 
 /**
@@ -52,18 +52,7 @@ export default function EmailVerificationCard({
   return (
     <SectionCard icon="email-outline" title={title}>
       <AppText variant="label">{message}</AppText>
-      <FormTextField
-        form={form}
-        name="email"
-        validate={validateEmail}
-        label={t('auth.email.label')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={sendCode}
-      />
+      <EmailField form={form} onSubmitEditing={sendCode} />
       <Button
         label={t('auth.email.submit')}
         isBusy={isSending}
