@@ -4,6 +4,8 @@ import { CellError } from './parseCsvTable.js';
 // "1.234" is a fraction in English and a whole number in German.
 const AMBIGUOUS_NUMBER = /^\D*[1-9]\d{0,2}[.,]\d{3}$/;
 
+const SCIENTIFIC_NUMBER = /^-?\d([.,]\d+)?e[+-]?\d+$/i;
+
 // Spreadsheets write 0.07 as 0.07000000000000001.
 const FLOAT_TOLERANCE = 1e-9;
 
@@ -16,6 +18,9 @@ function detectNumberLanguage(texts) {
 }
 
 function parseSignedNumber(text, language) {
+  if (SCIENTIFIC_NUMBER.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
   const magnitude = parseDecimalInput(
     text.replace(/^[-−+]/, '').replace(/^[.,]\d/, '0$&'),
     language,

@@ -1,3 +1,4 @@
+import { INTERVAL_MS } from '@arnika/domain';
 import { parseArgument } from '../cli/parseArgument.js';
 import { OperatorError } from '../errors.js';
 import { translateKey } from '../i18n/translateKey.js';
@@ -26,6 +27,13 @@ async function saveSeries(context, series, meterNumber) {
   }
 }
 
+function countGapIntervals(series, intervalCount) {
+  const { start, valuesWh } = series.at(-1);
+  return (
+    (start - series[0].start) / INTERVAL_MS + valuesWh.length - intervalCount
+  );
+}
+
 async function importConsumption(context, path, { meter }) {
   const { print, printProgress } = context;
   printProgress(`Reading ${path}...`);
@@ -41,6 +49,11 @@ async function importConsumption(context, path, { meter }) {
   print(
     `Intervals: ${result.newCount} new, ${result.correctedCount} corrected, ${result.unchangedCount} unchanged.`,
   );
+  if (series.length > 1) {
+    print(
+      `Quarter hours missing within the file: ${countGapIntervals(series, valuesWh.length)}.`,
+    );
+  }
   if (result.settledCount > 0) {
     print(
       `Not imported, because their days are settled: ${result.settledCount}.`,

@@ -44,6 +44,14 @@ test('says how many intervals lie outside the supply period', async () => {
   );
 });
 
+test('says how many quarter hours a file leaves out', async () => {
+  const text = 'start,kwh\n2024-01-01T10:00:00Z,1\n2024-01-01T11:00:00Z,1';
+
+  const output = await importFor(await server.signUp(DYNAMIC_ORDER), text);
+
+  assert.match(output, /missing within the file: 3\./);
+});
+
 test('imports nothing from a file with one bad line', async () => {
   const customer = await server.signUp(DYNAMIC_ORDER);
 

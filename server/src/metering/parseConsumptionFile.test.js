@@ -22,6 +22,8 @@ for (const [name, text] of Object.entries({
     'Meter "A", July;\n;\nstart;kwh\n\n2024-07-01T12:00Z;0.072\n;\n2024-07-01T12:15Z;1.234\n\n',
   'German local times':
     'start;kwh\n01.07.2024 14:00;0,072\n1.7.24 14:15:00;1,234',
+  exponents:
+    'start;kwh\n2024-07-01T12:00Z;7,2E-02\n2024-07-01T12:15Z;1,234E+00',
   offsets:
     'start;kwh\n2024-07-01T14:00+02:00;0.072\n2024-07-01 08:15:00-04;1.234',
   'rows out of order and repeated':

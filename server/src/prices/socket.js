@@ -1,9 +1,20 @@
+import { setTimeout } from 'node:timers/promises';
 import { CUSTOMERS_ROOM, getCustomerRoom } from '../realtime/rooms.js';
+
+// Each app answers with GET /prices, so they are told at 500 a second.
+const BATCH_SIZE = 10;
+const BATCH_DELAY_MS = 20;
 
 export default async function registerPriceEvents(app) {
   // A changed cap concerns one customer; an import concerns all.
-  app.events.on('prices:update', ({ customerId }) => {
+  app.events.on('prices:update', async ({ customerId }) => {
     const room = customerId ? getCustomerRoom(customerId) : CUSTOMERS_ROOM;
-    app.io.to(room).emit('prices:update', {});
+    const sockets = await app.io.in(room).fetchSockets();
+    while (sockets.length > 0) {
+      sockets
+        .splice(0, BATCH_SIZE)
+        .forEach(socket => socket.emit('prices:update', {}));
+      await setTimeout(BATCH_DELAY_MS, null, { ref: false });
+    }
   });
 }
