@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../time/calendar.js';
 import { BATTERY_TOLERANCE_PCT, toBatteryEnergyKwh } from './battery.js';
+import { isChargingDue } from './chargingCommand.js';
 import {
   getChargingDurationMs,
   listRemainingSlots,
@@ -64,11 +65,20 @@ function hasRecovered({ previousCar, car }) {
 }
 
 /** A plan's next stalledMs. */
-export function measureStalledMs({ readyBy, slots, stalledMs }, observation) {
-  const { car, now } = observation;
+export function measureStalledMs(plan, observation) {
+  const { readyBy, slots, stalledMs, updatedAt } = plan;
+  const { previousCar, car, now } = observation;
   const isInUse = !car.pluggedIn && readyBy - now > PLUG_IN_WINDOW_MS;
   if (isInUse || hasRecovered(observation)) {
     return 0;
+  }
+  // Slot time that passed before any start command is not the car's fault.
+  const wasAwaitingCommand =
+    previousCar.online &&
+    previousCar.pluggedIn &&
+    !isChargingDue(plan, previousCar, updatedAt);
+  if (wasAwaitingCommand) {
+    return stalledMs;
   }
   const remainingSlots = listRemainingSlots(slots, now);
   return (

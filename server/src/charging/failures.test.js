@@ -87,6 +87,14 @@ test('does not fail for an unplugged car before its first slot', async () => {
   assert.equal((await car.fetchDevice()).plan.status, 'planned');
 });
 
+test('does not fail for an hour that the worker missed', async () => {
+  const { car } = await setUpChargePlan(server);
+
+  await server.setClock('2023-12-02T02:00:00Z');
+
+  assert.equal((await car.fetchDevice()).plan.status, 'charging');
+});
+
 test('does not fail for a car that is away during the day', async () => {
   const { car } = await setUpChargePlan(server);
   await server.setClock(MORNING);

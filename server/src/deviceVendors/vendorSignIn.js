@@ -3,7 +3,11 @@ import { lockCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { requireDeviceContract } from '../devices/deviceAccess.js';
 import { publishDeviceChanges } from '../devices/deviceEvents.js';
-import { listCustomerDevices, saveLinkedDevice } from '../devices/queries.js';
+import {
+  deleteDeviceOfOtherCustomer,
+  listCustomerDevices,
+  saveLinkedDevice,
+} from '../devices/queries.js';
 import { ConflictError, ValidationError } from '../errors.js';
 import {
   createRandomToken,
@@ -81,6 +85,19 @@ async function fetchVendorAccount(context, vendor, { state, code }) {
   }
 }
 
+// Another customer who had the device, such as a car's previous owner, loses it.
+async function connectDevice(db, link, device, now) {
+  const previous = await deleteDeviceOfOtherCustomer(
+    db,
+    link,
+    device.externalId,
+  );
+  if (previous) {
+    await deleteUnusedLinks(db, previous.customerId);
+  }
+  await saveLinkedDevice(db, link, device, now);
+}
+
 /**
  * Ends the flow and stores the account's devices. It needs the session of the
  * customer who began it, so a sign-in link sent to someone else connects nothing.
@@ -115,7 +132,7 @@ export async function finishVendorSignIn(context, { customerId, state, code }) {
       now,
     );
     for (const device of devices) {
-      await saveLinkedDevice(db, link, device, now);
+      await connectDevice(db, link, device, now);
     }
     if ((await listCustomerDevices(db, customerId)).length > MAX_DEVICE_COUNT) {
       throw new ConflictError({

@@ -23,18 +23,19 @@ export function lockDevice(db, deviceId) {
   ]);
 }
 
-/**
- * Adds a vendor's device. A reconnected one keeps its name, schedule and plan.
- * Another customer who had it, such as a car's previous owner, loses it.
- */
-export async function saveLinkedDevice(db, link, device, now) {
-  const identity = [link.vendor, device.externalId, link.customerId];
-  await executeStatement(
+/** Deletes a vendor's device from any customer but the link's, and returns `{ customerId }` or null. */
+export function deleteDeviceOfOtherCustomer(db, link, externalId) {
+  return queryRow(
     db,
-    'delete from devices where vendor = $1 and external_id = $2 and customer_id <> $3',
-    identity,
+    `delete from devices where vendor = $1 and external_id = $2 and customer_id <> $3
+     returning customer_id`,
+    [link.vendor, externalId, link.customerId],
   );
-  await executeStatement(
+}
+
+/** Adds a vendor's device. A reconnected one keeps its name, schedule and plan. */
+export function saveLinkedDevice(db, link, device, now) {
+  return executeStatement(
     db,
     `insert into devices (
        vendor, external_id, customer_id, link_id, kind, name, state, online,
@@ -44,7 +45,9 @@ export async function saveLinkedDevice(db, link, device, now) {
      on conflict (vendor, external_id) do update set link_id = $4, online = $8, next_sync_at = $9
        where devices.customer_id = $3`,
     [
-      ...identity,
+      link.vendor,
+      device.externalId,
+      link.customerId,
       link.id,
       device.kind,
       device.name,

@@ -7,7 +7,9 @@ import { updateCachedDevice } from './deviceResources';
 /** "Charge now", or "Back to the plan" while that is on. */
 export default function ChargeOverrideButton({ car, isDisabled }) {
   const { t } = useTranslation();
-  const { isImmediate, status } = car.plan;
+  const { isImmediate, status, hasEnoughTime } = car.plan;
+  // Without enough time the car is charging at once anyway.
+  const canOverride = car.state.pluggedIn && status !== 'done' && hasEnoughTime;
   const [toggleOverride, isBusy] = useAsyncAction(async () => {
     const sendRequest = isImmediate
       ? returnToChargePlan
@@ -21,7 +23,7 @@ export default function ChargeOverrideButton({ car, isDisabled }) {
         isImmediate ? 'devices.car.backToPlan' : 'devices.car.chargeNow',
       )}
       isBusy={isBusy}
-      isDisabled={isDisabled || !car.state.pluggedIn || status === 'done'}
+      isDisabled={isDisabled || !(isImmediate || canOverride)}
       onPress={toggleOverride}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import ChargeFailureBanner from './ChargeFailureBanner';
-import { getDisplayedEnd } from './deviceDisplay';
+import { getDisplayedEnd, isReachable } from './deviceDisplay';
 
 function findNotice({ plan, state }) {
   if (plan.status === 'done') {
@@ -29,7 +29,7 @@ export default function ChargePlanNotice({ car }) {
     return <ChargeFailureBanner car={car} />;
   }
   const notice = findNotice(car);
-  if (!notice) {
+  if (!notice || !isReachable(car)) {
     return null;
   }
   const lastSlot = slotDetails.at(-1);
