@@ -37,13 +37,20 @@ function updateSlots(plan, observation) {
   const { previousCar, car, now, hourlyPrices } = observation;
   const slots = listRemainingSlots(plan.slots, now);
   const missingMs = getMissingDurationMs(plan, car);
+  const toleranceMs = getToleranceMs(plan, car);
   const deviationMs = Math.abs(missingMs - sumSlotDurationsMs(slots));
   if (
     plan.needsReplan ||
     car.pluggedIn !== previousCar.pluggedIn ||
-    deviationMs > getToleranceMs(plan, car)
+    deviationMs > toleranceMs
   ) {
-    return replanSlots(plan, observation);
+    const replanned = replanSlots(plan, observation);
+    // A car that charges with no time to spare can seem late through rounding alone.
+    const isStillOnTime =
+      plan.hasEnoughTime &&
+      plan.slots.length > 0 &&
+      missingMs - toleranceMs <= plan.readyBy - now;
+    return isStillOnTime ? { ...replanned, hasEnoughTime: true } : replanned;
   }
   // A shortfall within the tolerance is charged right after the last slot.
   return {
