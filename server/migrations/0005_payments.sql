@@ -43,7 +43,7 @@ create table payments (
   end_to_end_id text not null unique generated always as (upper(replace(id::text, '-', ''))) stored,
   customer_id uuid not null references customers,
   invoice_id uuid not null references invoices,
-  -- Null for a transfer from the customer, and for a refund that waits for an IBAN.
+  -- Null for a refund that waits for an IBAN, and for a transfer that the operator recorded.
   payment_method_id uuid references payment_methods,
   method text not null check (method in ('sepa', 'card', 'transfer')),
   -- Negative for a refund.
@@ -63,4 +63,4 @@ create index on payments (customer_id);
 create index on payments (batch_id) where batch_id is not null;
 create index payments_pending on payments (method) where status = 'pending';
 
-create index invoices_open on invoices (due_on) where status = 'open';
+create index invoices_unpaid on invoices (status, due_on) where status <> 'paid';

@@ -1,14 +1,30 @@
 import { formatEur } from '@arnika/domain';
 import { recordFailure, recordTransfer } from './corrections.js';
+import { listAllOverdueInvoices } from './queries.js';
+
+async function printOverdueInvoices({ pool, print }) {
+  const invoices = await listAllOverdueInvoices(pool);
+  for (const { number, dueOn, totalEur, email } of invoices) {
+    print(
+      `${number}  due ${dueOn}  ${formatEur(totalEur, 'en')}  ${email ?? '(account deleted)'}`,
+    );
+  }
+  print(`Overdue invoices: ${invoices.length}`);
+}
 
 export default function addPaymentCommands(program, createAction) {
   const payments = program
     .command('payments')
-    .description('record what "bank import" cannot match');
+    .description('follow up and correct single payments');
+
+  payments
+    .command('overdue')
+    .description('list the overdue invoices, oldest first')
+    .action(createAction(printOverdueInvoices));
 
   payments
     .command('mark-paid')
-    .description("record a customer's transfer of an invoice's total")
+    .description("record a manual transfer of an invoice's total")
     .argument('<invoice-number>')
     .action(
       createAction(async (context, invoiceNumber) => {

@@ -2,6 +2,7 @@ import { FAILURE_CODE, toBerlinDate } from '@arnika/domain';
 import { lockCustomer } from '../customers/queries.js';
 import { queryRow, runTransaction } from '../database/query.js';
 import { OperatorError } from '../errors.js';
+import { findRefundWithoutAccount } from '../refunds/queries.js';
 import { markPaymentsFailed, markPaymentsSucceeded } from './paymentResults.js';
 import { findInvoiceByNumber, insertPayment } from './queries.js';
 
@@ -16,22 +17,27 @@ async function requireInvoice(db, invoiceNumber) {
   return invoice;
 }
 
-/** Records that the customer transferred an invoice's total. Returns the invoice. */
+/**
+ * Records a transfer of an invoice's total that was made by hand: from the
+ * customer, or to one who gave no IBAN in the app. Returns the invoice.
+ */
 export function recordTransfer({ pool, clock }, invoiceNumber) {
   return runTransaction(pool, async db => {
     const invoice = await requireInvoice(db, invoiceNumber);
-    if (invoice.totalEur <= 0) {
-      throw new OperatorError(`Invoice ${invoice.number} has no amount to pay`);
+    if (invoice.status === 'paid') {
+      throw new OperatorError(`Invoice ${invoice.number} is already paid`);
     }
     await lockCustomer(db, invoice.customerId);
-    const payment = await insertPayment(db, {
-      invoiceId: invoice.id,
-      method: 'transfer',
-      date: toBerlinDate(clock.now()),
-    });
+    const payment =
+      (await findRefundWithoutAccount(db, invoice.id)) ??
+      (await insertPayment(db, {
+        invoiceId: invoice.id,
+        method: 'transfer',
+        date: toBerlinDate(clock.now()),
+      }));
     if (!payment) {
       throw new OperatorError(
-        `Invoice ${invoice.number} has a pending or succeeded payment, so the transfer pays it twice`,
+        `Invoice ${invoice.number} has a payment under way, so the transfer pays it twice`,
       );
     }
     await markPaymentsSucceeded(db, [payment.id]);

@@ -106,6 +106,15 @@ export function listOverdueInvoices(db, customerId) {
   );
 }
 
+export function listAllOverdueInvoices(db) {
+  return queryRows(
+    db,
+    `select number, due_on, total_eur, email
+     from invoices join customers on customers.id = customer_id
+     where status = 'overdue' order by due_on, number`,
+  );
+}
+
 /** The open invoices that are due and have no payment under way. */
 export function listUncollectedInvoices(db, today) {
   return queryRows(

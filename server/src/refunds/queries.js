@@ -1,5 +1,14 @@
 import { executeStatement, queryRow } from '../database/query.js';
 
+export function findRefundWithoutAccount(db, invoiceId) {
+  return queryRow(
+    db,
+    `select id from payments
+     where invoice_id = $1 and status = 'pending' and payment_method_id is null`,
+    [invoiceId],
+  );
+}
+
 export async function sumRefundsWithoutAccountEur(db, customerId) {
   const { totalEur } = await queryRow(
     db,

@@ -9,10 +9,11 @@ import {
   StatusPill,
 } from '../../components';
 import { useFormat } from '../../i18n/useFormat';
-import { describePaymentStatus } from './paymentDisplay';
+import { describePaymentStatus, isWaitingForIban } from './paymentDisplay';
 
-function describeProgress(t, { method, last4, executionDate }) {
-  if (!last4) {
+function describeProgress(t, payment) {
+  const { method, executionDate } = payment;
+  if (isWaitingForIban(payment)) {
     return t('payments.refund.bannerMessage');
   }
   return executionDate
@@ -70,7 +71,7 @@ export default function PaymentReceipt({ payment, onNavigate }) {
           value={payment.invoiceNumber}
         />
       </Card>
-      {isRefund && last4 === null && (
+      {isWaitingForIban(payment) && (
         <Button
           label={t('payments.refund.action')}
           onPress={() => onNavigate('RefundAccount')}

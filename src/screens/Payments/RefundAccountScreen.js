@@ -41,7 +41,7 @@ export default function RefundAccountScreen({ navigation }) {
 
   return (
     <Screen
-      title={t('payments.kind.refund')}
+      title={t('payments.refund.title')}
       onRefresh={alerts.refresh}
       footer={
         hasRefund && (

@@ -1,4 +1,5 @@
 import { sumEur } from '@arnika/domain';
+import { getInvoiceTitle } from '../Billing/invoiceDisplay';
 
 export const METHOD_ICONS = {
   sepa: 'bank-outline',
@@ -14,8 +15,13 @@ const STATE_TONES = {
   ibanMissing: 'warning',
 };
 
-function getPaymentState({ status, amountEur, last4 }) {
-  if (amountEur < 0 && !last4) {
+export function isWaitingForIban({ status, last4 }) {
+  return status === 'pending' && last4 === null;
+}
+
+function getPaymentState(payment) {
+  const { status, amountEur } = payment;
+  if (isWaitingForIban(payment)) {
     return 'ibanMissing';
   }
   return amountEur < 0 && status === 'succeeded' ? 'refunded' : status;
@@ -29,8 +35,9 @@ export function describePaymentStatus(t, payment) {
 
 /** What the payment is for, as in "January deposit". */
 export function getPaymentTitle(t, { amountEur, invoiceKind, periodStart }) {
-  const kind = amountEur < 0 ? 'refund' : invoiceKind;
-  return t(`payments.kind.${kind}`, { periodStart });
+  return amountEur < 0
+    ? t('payments.refund.title')
+    : getInvoiceTitle(t, { kind: invoiceKind, periodStart });
 }
 
 /** "Card ending 4242" or "Account ending 3000". */

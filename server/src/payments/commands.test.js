@@ -47,3 +47,24 @@ test('mark-failed refuses a debit that has not been exported', async () => {
     /no exported or succeeded payment/,
   );
 });
+
+test('mark-paid settles a refund that waits for an IBAN', async () => {
+  const { invoice } = await server.signUpWithInvoice({
+    totalEur: -20,
+    paymentMethod: CARD_DETAILS,
+  });
+
+  await server.runCli('payments', 'mark-paid', invoice.number);
+
+  assert.equal(await server.getInvoiceStatus(invoice), 'paid');
+});
+
+test('lists an overdue invoice with its customer', async () => {
+  const { invoice, email } = await server.signUpWithFailedCard();
+
+  const output = await server.runCli('payments', 'overdue');
+
+  assert.ok(
+    output.includes(`${invoice.number}  due 2023-12-01  €80.00  ${email}`),
+  );
+});
