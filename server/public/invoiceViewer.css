@@ -51,3 +51,8 @@
   transform: scaleX(var(--scale-x, 1)) scale(calc(1 / var(--min-font-size)));
   transform-origin: 0 0;
 }
+
+/* pdf.js measures text on this canvas. */
+.hiddenCanvasElement {
+  display: none;
+}

@@ -4,7 +4,7 @@ function openOverview({ openTab }) {
 
 async function openInvoiceList({ t, openTab, pressControl }) {
   await openTab('Billing');
-  await pressControl('tab', t('billing.sections.invoices'));
+  await pressControl('tab', t('billing.tabs.invoices'));
 }
 
 async function openInvoicePdf(scene, rowTextKey) {

@@ -16,71 +16,63 @@ const SOURCE_COLORS = {
 const ROW_HEIGHT = 13;
 const BAR_HEIGHT = 12;
 const COLUMN_WIDTH = 92;
-const COLUMN_GAP = 12;
-const LEGEND_OFFSET = 34;
+const LAST_COLUMN_LEFT = INSET_BOX.x + INSET_BOX.width - COLUMN_WIDTH;
+const COLUMN_LEFTS = [LAST_COLUMN_LEFT - COLUMN_WIDTH - 12, LAST_COLUMN_LEFT];
 
-function drawLegend(pdf, t, top) {
-  [...ENERGY_SOURCES, 'co2', 'radioactiveWaste'].forEach((key, index) => {
-    const y = top + LEGEND_OFFSET + index * ROW_HEIGHT;
-    if (SOURCE_COLORS[key]) {
-      pdf.roundedRect(INSET_BOX.x, y + 1.5, 7, 7, 2).fill(SOURCE_COLORS[key]);
-    }
-    drawText(pdf, t(`fuelMix.rows.${key}`), {
-      x: INSET_BOX.x + 12,
-      y,
-      fontSize: 8,
-    });
-  });
-}
-
-function drawMixColumn(pdf, { invoice, t }, { title, mix, x, top }) {
-  const { language } = invoice.content;
-  const style = { x, width: COLUMN_WIDTH, align: 'right', fontSize: 8 };
-  drawText(pdf, title, { ...style, y: top, isBold: true });
-  let segmentLeft = x;
-  for (const source of ENERGY_SOURCES.filter(key => mix.sharesPct[key] > 0)) {
-    const width = (mix.sharesPct[source] / 100) * COLUMN_WIDTH;
-    pdf
-      .rect(segmentLeft, top + 15, width, BAR_HEIGHT)
-      .fill(SOURCE_COLORS[source]);
-    segmentLeft += width;
+function drawMixRow(pdf, { label = '', swatchColor, values, isBold }) {
+  const style = { y: pdf.y, fontSize: 8, isBold };
+  if (swatchColor) {
+    pdf.roundedRect(INSET_BOX.x, style.y + 1.5, 7, 7, 2).fill(swatchColor);
   }
-  const values = [
-    ...ENERGY_SOURCES.map(source =>
-      t('fuelMix.share', { sharePct: mix.sharesPct[source] }),
-    ),
-    ...[mix.co2gPerKwh, mix.radioactiveWasteGPerKwh].map(
-      gramCount => `${formatNumber(gramCount, language, 0, 4)} g/kWh`,
-    ),
-  ];
+  drawText(pdf, label, { ...style, x: INSET_BOX.x + 12 });
   values.forEach((value, index) =>
     drawText(pdf, value, {
       ...style,
-      y: top + LEGEND_OFFSET + index * ROW_HEIGHT,
+      x: COLUMN_LEFTS[index],
+      width: COLUMN_WIDTH,
+      align: 'right',
     }),
   );
+  pdf.y = style.y + ROW_HEIGHT;
+}
+
+function drawMixBar(pdf, { sharesPct }, x) {
+  let segmentLeft = x;
+  for (const source of ENERGY_SOURCES.filter(key => sharesPct[key] > 0)) {
+    const width = (sharesPct[source] / 100) * COLUMN_WIDTH;
+    pdf.rect(segmentLeft, pdf.y, width, BAR_HEIGHT).fill(SOURCE_COLORS[source]);
+    segmentLeft += width;
+  }
 }
 
 /** Draws the supplier's fuel mix beside Germany's (EnWG §42). */
-export function drawFuelMix(pdf, view) {
-  const { invoice, supplier, t } = view;
+export function drawFuelMix(pdf, { invoice, supplier, t }) {
+  const { language } = invoice.content;
   const { fuelMix } = supplier.disclosures;
+  const mixes = [fuelMix.supplier, fuelMix.germany];
+
   drawSectionTitle(pdf, t('fuelMix.title', { year: fuelMix.year }), 170);
-  const top = pdf.y + 8;
-  const lastColumnLeft = INSET_BOX.x + INSET_BOX.width - COLUMN_WIDTH;
-  drawLegend(pdf, t, top);
-  drawMixColumn(pdf, view, {
-    title: 'Arnika',
-    mix: fuelMix.supplier,
-    x: lastColumnLeft - COLUMN_GAP - COLUMN_WIDTH,
-    top,
-  });
-  drawMixColumn(pdf, view, {
-    title: t('fuelMix.germany'),
-    mix: fuelMix.germany,
-    x: lastColumnLeft,
-    top,
-  });
-  const countries = fuelMix.originCountries[invoice.content.language];
+  pdf.y += 8;
+  drawMixRow(pdf, { values: ['Arnika', t('fuelMix.germany')], isBold: true });
+  mixes.forEach((mix, index) => drawMixBar(pdf, mix, COLUMN_LEFTS[index]));
+  pdf.y += BAR_HEIGHT + 7;
+  for (const source of ENERGY_SOURCES) {
+    drawMixRow(pdf, {
+      label: t(`fuelMix.rows.${source}`),
+      swatchColor: SOURCE_COLORS[source],
+      values: mixes.map(mix =>
+        t('fuelMix.share', { sharePct: mix.sharesPct[source] }),
+      ),
+    });
+  }
+  for (const key of ['co2gPerKwh', 'radioactiveWasteGPerKwh']) {
+    drawMixRow(pdf, {
+      label: t(`fuelMix.rows.${key}`),
+      values: mixes.map(
+        mix => `${formatNumber(mix[key], language, 0, 4)} g/kWh`,
+      ),
+    });
+  }
+  const countries = fuelMix.originCountries[language];
   drawNote(pdf, t('fuelMix.origin', { countries }));
 }

@@ -5,6 +5,7 @@ import { useHome } from '../../stores/useHome';
 import DepositCard from '../Deposit/DepositCard';
 import PaymentAlerts from '../Payments/PaymentAlerts';
 import PaymentMethodRow from '../Payments/PaymentMethodRow';
+import PriceCapRow from '../PriceCap/PriceCapRow';
 import FinalInvoiceNotice from './FinalInvoiceNotice';
 import InvoiceCreditRow from './InvoiceCreditRow';
 import InvoiceRow from './InvoiceRow';
@@ -41,6 +42,7 @@ export default function BillingOverview({ onShowInvoices }) {
               <FinalInvoiceNotice contract={contract} />
               <DepositCard />
               <PaymentMethodRow />
+              <PriceCapRow />
             </>
           ) : (
             <NoContractState />

@@ -5,33 +5,33 @@ import PaymentList from '../Payments/PaymentList';
 import BillingOverview from './BillingOverview';
 import InvoiceList from './InvoiceList';
 
-const SECTIONS = ['overview', 'invoices', 'payments'];
+const TABS = ['overview', 'invoices', 'payments'];
 
-/** The section is a route param, so a link without one opens the overview. */
+/** The tab is a route param, so a link without one opens the overview. */
 export default function BillingScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const section = route.params?.section ?? 'overview';
-  const showSection = value => navigation.setParams({ section: value });
+  const tab = route.params?.tab ?? 'overview';
+  const showTab = value => navigation.setParams({ tab: value });
 
   return (
     <Screen
       title={t('common.tabs.Billing')}
       tabs={{
-        options: SECTIONS.map(value => ({
+        options: TABS.map(value => ({
           value,
-          label: t(`billing.sections.${value}`),
+          label: t(`billing.tabs.${value}`),
         })),
-        value: section,
-        onChange: showSection,
+        value: tab,
+        onChange: showTab,
       }}
-      isScrollable={section === 'overview'}
+      isScrollable={tab === 'overview'}
       onRefresh={() => invalidateResources()}
     >
-      {section === 'overview' && (
-        <BillingOverview onShowInvoices={() => showSection('invoices')} />
+      {tab === 'overview' && (
+        <BillingOverview onShowInvoices={() => showTab('invoices')} />
       )}
-      {section === 'invoices' && <InvoiceList />}
-      {section === 'payments' && <PaymentList />}
+      {tab === 'invoices' && <InvoiceList />}
+      {tab === 'payments' && <PaymentList />}
     </Screen>
   );
 }
