@@ -96,32 +96,37 @@ export function markContractTerminated(db, contractId, termination, now) {
   );
 }
 
-/** Activates up to maxCount confirmed contracts whose start has come, and returns them. */
+/**
+ * Activates up to maxCount confirmed contracts whose start has come, and returns
+ * them with their customer's email, language and name.
+ */
 export function markDueContractsActive(db, today, maxCount) {
   return queryRows(
     db,
     `update contracts set status = 'active'
-     where id in (
+     from customers
+     where customers.id = customer_id and contracts.id = any(array(
        select id from contracts
        where status = 'pending_switch' and confirmed_at is not null and start_date <= $1
-       order by id limit $2 for no key update
-     )
-     returning *`,
+       order by start_date, id limit $2 for no key update
+     ))
+     returning contracts.*, email, language, name`,
     [today, maxCount],
   );
 }
 
-/** Ends up to maxCount cancelled contracts whose last day is over, and returns them. */
+/** Like markDueContractsActive, for cancelled contracts whose last day is over. */
 export function markDueContractsEnded(db, today, maxCount) {
   return queryRows(
     db,
     `update contracts set status = 'ended'
-     where id in (
+     from customers
+     where customers.id = customer_id and contracts.id = any(array(
        select id from contracts
        where status = 'cancelled' and end_date < $1
-       order by id limit $2 for no key update
-     )
-     returning *`,
+       order by end_date, id limit $2 for no key update
+     ))
+     returning contracts.*, email, language, name`,
     [today, maxCount],
   );
 }

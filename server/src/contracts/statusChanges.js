@@ -1,10 +1,10 @@
 import { toBerlinDate } from '@arnika/domain';
 import { runTransaction } from '../database/query.js';
-import { enqueueCustomerEmail } from '../email/sendEmail.js';
+import { enqueueBulkEmails } from '../email/enqueueBulkEmails.js';
 import { markDueContractsActive, markDueContractsEnded } from './queries.js';
 
 // Keeps each transaction, and so each contract's lock, short.
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 500;
 
 async function changeDueContracts({ pool, clock }, markDueContracts, template) {
   const today = toBerlinDate(clock.now());
@@ -12,12 +12,7 @@ async function changeDueContracts({ pool, clock }, markDueContracts, template) {
   do {
     contractCount = await runTransaction(pool, async db => {
       const contracts = await markDueContracts(db, today, BATCH_SIZE);
-      for (const contract of contracts) {
-        await enqueueCustomerEmail(db, contract.customerId, {
-          template,
-          values: contract,
-        });
-      }
+      await enqueueBulkEmails(db, template, contracts);
       return contracts.length;
     });
   } while (contractCount > 0);

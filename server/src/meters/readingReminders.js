@@ -5,7 +5,7 @@ import {
   queryRows,
   runTransaction,
 } from '../database/query.js';
-import { enqueueJobs } from '../jobs/queue.js';
+import { enqueueBulkEmails } from '../email/enqueueBulkEmails.js';
 
 export async function isReadingReminderEnabled(db, customerId) {
   const reminder = await queryRow(
@@ -49,17 +49,6 @@ export function sendReadingReminders({ pool, clock }) {
          and start_date < $1 and (end_date is null or end_date >= $1)`,
       [today, getNextMonthStart(today)],
     );
-    await enqueueJobs(
-      db,
-      'sendEmail',
-      recipients.map(({ email, language, ...values }) => ({
-        payload: {
-          to: email,
-          language,
-          template: 'meters.reminderEmail',
-          values,
-        },
-      })),
-    );
+    await enqueueBulkEmails(db, 'meters.reminderEmail', recipients);
   });
 }
