@@ -25,10 +25,7 @@ async function answerSwitchRequest(context, contractId) {
 async function answerSwitchRequests(context) {
   const now = context.clock.now();
   for (const contract of await listPendingSwitches(context.pool)) {
-    if (
-      !contract.confirmedAt &&
-      now - contract.createdAt >= RESPONSE_DELAY_MS
-    ) {
+    if (now - contract.createdAt >= RESPONSE_DELAY_MS) {
       await answerSwitchRequest(context, contract.id);
     }
   }

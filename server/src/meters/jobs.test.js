@@ -89,6 +89,15 @@ test('requests the closing reading of the day after a cancelled contract ends', 
   assert.match(email.text, /meter reading of 1 February 2024/);
 });
 
+test('catches up on both requests after a year without jobs', async () => {
+  const customer = await server.signUp();
+
+  await runJobsOn('2025-01-01');
+
+  assert.equal(await countEmails(customer, OPENING_SUBJECT), 1);
+  assert.equal(await countEmails(customer, CLOSING_SUBJECT), 1);
+});
+
 test('reminds a subscriber once in each month after the start', async () => {
   const customer = await server.signUp();
   await setReminder(customer, true);

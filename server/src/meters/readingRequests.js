@@ -37,13 +37,22 @@ export async function enqueueReadingRequests({ pool, clock }) {
   );
 }
 
-function scheduleNextRequest(db, { contract, today }) {
-  const closingDate = getBillingYear(contract, today).end;
+function scheduleNextRequest(db, contract, afterDate) {
+  const closingDate = getBillingYear(contract, afterDate).end;
   return executeStatement(
     db,
     'update contracts set reading_request_date = $2 where id = $1',
-    [contract.id, closingDate > today ? closingDate : null],
+    [contract.id, closingDate > afterDate ? closingDate : null],
   );
+}
+
+function getMissingReadingDate(model) {
+  const request = getReadingRequest(model);
+  if (request === null || request.reason === 'outdated') {
+    return null;
+  }
+  // An earlier reading that is still missing has already been requested.
+  return getLaterDate(request.date, model.contract.readingRequestDate);
 }
 
 /** Asks once, by e-mail, for the reading that is due, unless it is known. */
@@ -55,20 +64,14 @@ export function requestReading({ pool, clock }, { contractId }) {
     if (readingRequestDate === null || readingRequestDate > model.today) {
       return;
     }
-    await scheduleNextRequest(db, model);
-
-    const request = getReadingRequest(model);
-    if (request === null || request.reason === 'outdated') {
-      return;
+    const date = getMissingReadingDate(model);
+    await scheduleNextRequest(db, contract, date ?? model.today);
+    if (date) {
+      const kind = date === startDate ? 'opening' : 'closing';
+      await enqueueCustomerEmail(db, contract.customerId, {
+        template: `meters.${kind}ReadingEmail`,
+        values: { date, meterNumber },
+      });
     }
-    // An earlier reading that is still missing has already been requested.
-    const date = getLaterDate(request.date, readingRequestDate);
-    await enqueueCustomerEmail(db, contract.customerId, {
-      template:
-        date === startDate
-          ? 'meters.openingReadingEmail'
-          : 'meters.closingReadingEmail',
-      values: { date, meterNumber },
-    });
   });
 }

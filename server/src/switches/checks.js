@@ -1,5 +1,5 @@
 import { addDays, toBerlinDate } from '@arnika/domain';
-import { listUnconfirmedSwitches } from './queries.js';
+import { listPendingSwitches } from './queries.js';
 
 const WARNING_LEAD_DAY_COUNT = 3;
 
@@ -8,9 +8,11 @@ export default async function checkSwitches({ pool, clock }) {
     toBerlinDate(clock.now()),
     WARNING_LEAD_DAY_COUNT,
   );
-  const contracts = await listUnconfirmedSwitches(pool, latestStartDate);
-  return contracts.map(
-    ({ id, startDate }) =>
-      `Unconfirmed switch: contract ${id} has the start date ${startDate}; run "switches confirm" or "switches reject"`,
-  );
+  const contracts = await listPendingSwitches(pool);
+  return contracts
+    .filter(({ startDate }) => startDate <= latestStartDate)
+    .map(
+      ({ id, startDate }) =>
+        `Unconfirmed switch: contract ${id} has the start date ${startDate}; run "switches confirm" or "switches reject"`,
+    );
 }

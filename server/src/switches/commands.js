@@ -31,8 +31,8 @@ function parseReason(value) {
   );
 }
 
-async function printPendingSwitches({ pool, print }) {
-  const contracts = await listPendingSwitches(pool);
+async function printPendingSwitches({ pool, print }, { all }) {
+  const contracts = await listPendingSwitches(pool, { includesConfirmed: all });
   if (contracts.length === 0) {
     print('No switch is pending.');
     return;
@@ -59,7 +59,8 @@ export default function addSwitchCommands(program, createAction) {
 
   switches
     .command('list')
-    .description('list the contracts that wait for their supply, tab-separated')
+    .description('list the switches that wait for a decision, tab-separated')
+    .option('--all', 'also list confirmed switches before their start')
     .action(createAction(printPendingSwitches));
 
   switches

@@ -20,9 +20,11 @@ async function getContract(customer) {
   return body.contract;
 }
 
-async function listColumns({ contract }) {
-  const lines = (await server.runCli('switches', 'list')).split('\n');
-  return lines.find(line => line.startsWith(contract.id)).split('\t');
+async function listColumns({ contract }, ...options) {
+  const lines = (await server.runCli('switches', 'list', ...options)).split(
+    '\n',
+  );
+  return lines.find(line => line.startsWith(contract.id))?.split('\t');
 }
 
 async function isReportedAt({ contract }, instant) {
@@ -45,6 +47,13 @@ test('lists a pending switch with what the grid operator needs', async () => {
     'Mara Lindner',
     'Kastanienallee 24, 10115 Berlin',
   ]);
+});
+
+test('lists a confirmed switch only with --all', async () => {
+  const customer = await server.signUp();
+
+  assert.equal(await listColumns(customer), undefined);
+  assert.equal((await listColumns(customer, '--all'))[2], 'confirmed');
 });
 
 test('lists a name so that no spreadsheet reads it as a formula', async () => {

@@ -1,13 +1,14 @@
 import { queryRow, queryRows } from '../database/query.js';
 
-/** The contracts in pending_switch, with their customer's `name`, soonest first. */
-export function listPendingSwitches(db) {
+/** The unconfirmed contracts in pending_switch, with their customer's `name`, soonest first. */
+export function listPendingSwitches(db, { includesConfirmed = false } = {}) {
   return queryRows(
     db,
     `select contracts.*, customers.name
      from contracts join customers on customers.id = customer_id
-     where status = 'pending_switch'
+     where status = 'pending_switch' and (confirmed_at is null or $1)
      order by start_date, contract_number`,
+    [includesConfirmed],
   );
 }
 
@@ -18,16 +19,5 @@ export function markContractConfirmed(db, { contractId, startDate }, now) {
      where id = $1
      returning *`,
     [contractId, now, startDate],
-  );
-}
-
-/** The unconfirmed switches that are due by latestStartDate, soonest first. */
-export function listUnconfirmedSwitches(db, latestStartDate) {
-  return queryRows(
-    db,
-    `select id, start_date from contracts
-     where status = 'pending_switch' and confirmed_at is null and start_date <= $1
-     order by start_date, contract_number`,
-    [latestStartDate],
   );
 }

@@ -6,8 +6,9 @@ import { fetchQuote } from '../../api/contracts';
 import { Banner, Button, Caption } from '../../components';
 import { useFormat } from '../../i18n/useFormat';
 import { openTab } from '../../navigation/navigationRef';
-import { useSession } from '../../stores/session';
+import { useIsLoggedIn, useSession } from '../../stores/session';
 import { useFormSubmit } from '../../utils/useFormSubmit';
+import ClosingReadingBanner from './ClosingReadingBanner';
 import HouseholdFields from './HouseholdFields';
 import QuoteCard from './QuoteCard';
 import StepScreen from './StepScreen';
@@ -33,10 +34,9 @@ export default function QuoteStep({ form, referralCode, onContinue }) {
   const scrollRef = useRef(null);
   const request = useQuoteRequest(form);
   const liveQuote = useLiveQuote(request);
+  const hasContract = useSession(session => session.hasContract);
   // Such an account opens on this step, and needs a way to log out.
-  const isAccountWithoutContract = useSession(
-    ({ token, hasContract }) => token !== null && !hasContract,
-  );
+  const isAccountWithoutContract = useIsLoggedIn() && !hasContract;
 
   const [submitForm, isSubmitting] = useFormSubmit(form, async () =>
     onContinue({ request, quote: await fetchQuote(request) }),
@@ -73,6 +73,7 @@ export default function QuoteStep({ form, referralCode, onContinue }) {
           message={t('signUp.quote.invited')}
         />
       )}
+      {hasContract && <ClosingReadingBanner />}
       <HouseholdFields form={form} yearlyKwh={request.yearlyKwh} />
       <TariffFields form={form} scrollRef={scrollRef} />
       <Caption align="center">{t('signUp.quote.conditions')}</Caption>
