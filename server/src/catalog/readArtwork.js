@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
@@ -13,6 +14,17 @@ const MEDIA_TYPES = {
   webp: 'image/webp',
 };
 
+const SVG_ROOT_PATTERN = /<svg\s[^>]*xmlns=.http:\/\/www\.w3\.org\/2000\/svg/;
+
+// The server never decodes SVG: photos.js turns that loader of sharp off.
+async function detectFormat(content) {
+  if (isUtf8(content) && SVG_ROOT_PATTERN.test(String(content))) {
+    return 'svg';
+  }
+  const { format } = await sharp(content).metadata();
+  return format;
+}
+
 /** The image that a row's artwork cell names, relative to directory. */
 export async function readArtwork(row, directory) {
   try {
@@ -22,7 +34,7 @@ export async function readArtwork(row, directory) {
       throw new Error(`it is not a file of at most ${MAX_ARTWORK_KB} KB`);
     }
     const content = await readFile(path);
-    const { format } = await sharp(content).metadata();
+    const format = await detectFormat(content);
     if (!MEDIA_TYPES[format]) {
       throw new Error(`${format} is not SVG, PNG, JPEG or WebP`);
     }
