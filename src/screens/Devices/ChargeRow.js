@@ -9,7 +9,6 @@ export default function ChargeRow({ charge }) {
   return (
     <ListRow
       accessible
-      icon="lightning-bolt"
       title={formatKwh(energyKwh, 1)}
       caption={t('devices.charges.caption', { endedAt, startPct, endPct })}
       value={
