@@ -1,6 +1,4 @@
-import moment from 'moment-timezone';
-import 'moment/locale/de.js';
-import { TIME_ZONE } from '../time/berlinTime.js';
+import { createBerlinMoment } from '../time/berlinMoment.js';
 
 export const LANGUAGES = ['en', 'de'];
 
@@ -77,8 +75,7 @@ export function formatCt(priceCt, language, maximumFractionDigits = 2) {
 
 /** A date, or an instant in Berlin time. style is a key of DATE_PATTERNS. */
 export function formatDate(dateOrInstant, language, style = 'date') {
-  return moment
-    .tz(dateOrInstant, TIME_ZONE)
+  return createBerlinMoment(dateOrInstant)
     .locale(language)
     .format(DATE_PATTERNS[style][language]);
 }

@@ -1,14 +1,10 @@
-import moment from 'moment-timezone';
+import { berlinZone } from './berlinMoment.js';
 import { addDays, HOUR_MS, MINUTE_MS } from './calendar.js';
 
 // An instant is a Date, an ISO 8601 string or milliseconds since the epoch.
 
-export const TIME_ZONE = 'Europe/Berlin';
-
 /** The length of one smart-meter interval. */
 export const INTERVAL_MS = 15 * MINUTE_MS;
-
-const berlinZone = moment.tz.zone(TIME_ZONE);
 
 /** The date in Berlin at an instant. */
 export function toBerlinDate(instant) {
@@ -55,3 +51,5 @@ export function getHourStart(instant) {
 export function addMilliseconds(instant, durationMs) {
   return new Date(new Date(instant).getTime() + durationMs);
 }
+
+export const TIME_ZONE = 'Europe/Berlin';
