@@ -48,10 +48,11 @@ export async function attachSocketServer(app, context) {
   });
 
   // Closing the transports makes clients reconnect, authenticate and catch up.
-  const closeTransports = () => io.engine.close();
-  events.on('resubscribed', closeTransports);
+  events.on('resubscribed', () => {
+    io.sockets.sockets.forEach(socket => socket.conn.close());
+  });
   app.addHook('preClose', async () => {
-    closeTransports();
+    io.engine.close();
   });
   app.addHook('onClose', closeSubscription);
 
