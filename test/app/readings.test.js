@@ -61,7 +61,9 @@ test('acceptance check 5: a reading added in airplane mode is queued, then synce
   expect(await screen.findByText('Queued')).toBeVisible();
   await app.goOnline();
 
-  await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Queued')).not.toBeOnTheScreen(),
+  );
   expect((await getLastReading(customer)).valueKwh).toBe(1200);
 });
 

@@ -5,6 +5,7 @@ import { useHome } from '../../stores/useHome';
 import ChargingSummary from '../Devices/ChargingSummary';
 import PaymentAlerts from '../Payments/PaymentAlerts';
 import ReadingAlerts from '../Readings/ReadingAlerts';
+import SwitchProgressCard from '../SignUp/SwitchProgressCard';
 import ForecastCard from './ForecastCard';
 import Greeting from './Greeting';
 import HomeHero from './HomeHero';
@@ -21,6 +22,7 @@ function HomeContent({ home }) {
     <>
       <PaymentAlerts />
       <ReadingAlerts readingRequest={readingRequest} />
+      <SwitchProgressCard contract={contract} />
       {contract.status === 'ended' && <NewContractRow />}
       <HomeTiles home={home} />
       <ChargingSummary />
