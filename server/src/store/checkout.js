@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@arnika/domain';
 import { findCurrentContract } from '../contracts/queries.js';
-import { lockCustomer } from '../customers/queries.js';
+import { findCustomer, lockCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { getInvoiceCreditEur } from '../invoices/invoiceCredits.js';
 import { issueStoreInvoice } from '../invoices/issueStoreInvoice.js';
@@ -22,15 +22,17 @@ const MAX_DAILY_SUBMISSION_COUNT = 50;
 /** What the checkout page shows, and the hidden values that placeOrder needs back. */
 export async function getCheckout(
   { pool, clock },
-  { customerId, name, voucherCode },
+  { customerId, voucherCode },
 ) {
   const now = clock.now();
-  const [cart, contract, paymentMethod, invoiceCreditEur] = await Promise.all([
-    loadCart(pool, { customerId, voucherCode }, now),
-    findCurrentContract(pool, customerId, now),
-    findDefaultPaymentMethod(pool, customerId),
-    getInvoiceCreditEur(pool, customerId),
-  ]);
+  const [cart, { name }, contract, paymentMethod, invoiceCreditEur] =
+    await Promise.all([
+      loadCart(pool, { customerId, voucherCode }, now),
+      findCustomer(pool, customerId),
+      findCurrentContract(pool, customerId, now),
+      findDefaultPaymentMethod(pool, customerId),
+      getInvoiceCreditEur(pool, customerId),
+    ]);
   const { street, postcode, city } = contract ?? {};
   return {
     cart,

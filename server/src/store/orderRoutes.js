@@ -20,12 +20,8 @@ export async function registerOrderRoutes(app, { context }) {
     reply,
     { voucherCode, refusedForm, issues = [] },
   ) {
-    const { customerId, name } = reply.request.session;
-    const checkout = await getCheckout(context, {
-      customerId,
-      name,
-      voucherCode,
-    });
+    const { customerId } = reply.request.session;
+    const checkout = await getCheckout(context, { customerId, voucherCode });
     if (checkout.cart.lines.length === 0) {
       return reply.redirect('/store/cart', 303);
     }
