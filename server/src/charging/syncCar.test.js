@@ -87,6 +87,20 @@ test('replans a provisional plan when prices arrive', async () => {
   ]);
 });
 
+test('replans when a new price cap makes the hours equal', async () => {
+  const pricesEurMwh = [...Array(10).fill(400), 200, 200, 200];
+  const { customer, car } = await setUpChargePlan(server, { pricesEurMwh });
+
+  await customer.put('/price-cap', { priceCapCt: 35 });
+  await server.runQueuedJobs();
+
+  const { plan } = await car.fetchDevice();
+  assert.deepEqual(
+    [plan.slots[0], plan.costEur],
+    ['2023-12-01T18:00:00.000Z', 8.4],
+  );
+});
+
 test('moves the rest to cheaper hours when prices arrive during a slot', async t => {
   const { car } = await setUpChargePlan(server, {
     pricesEurMwh: PRICES_UNTIL_MIDNIGHT,
