@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import axe from 'axe-core';
 import { advanceToDate, findInvoice } from '../helpers/invoiceFlows.js';
 import { setUpTestServer } from '../helpers/testServer.js';
 import { launchChromium } from './helpers/launchChromium.js';
+import { listAccessibilityViolations } from './helpers/listAccessibilityViolations.js';
 
 const server = setUpTestServer();
 const browser = await launchChromium();
@@ -52,11 +52,8 @@ test("fits the page to a phone's width", async testContext => {
 
 test('passes axe-core', async testContext => {
   const page = await openViewer(testContext);
-  await page.evaluate(axe.source);
 
-  const { violations } = await page.evaluate(() => window.axe.run());
-
-  assert.deepEqual(violations, []);
+  assert.deepEqual(await listAccessibilityViolations(page), []);
 });
 
 test('says so when the PDF cannot be loaded', async testContext => {

@@ -20,6 +20,11 @@ async function startBillingRun({ pool, clock }) {
       }));
     await enqueueJobs(pool, 'billContract', jobs);
   }
+  if (contractIds.length >= ENQUEUE_BATCH_SIZE) {
+    // Until autovacuum notices, PostgreSQL plans for an empty queue and scans
+    // all of it for each job.
+    await pool.query('analyze graphile_worker._private_jobs');
+  }
 }
 
 export default [

@@ -48,8 +48,8 @@ async function loadCustomerSnapshot(db, contract) {
 
 /**
  * Issues the domain's InvoiceDraft in the transaction of db: applies credit,
- * numbers it, and queues its PDF, e-mail and collection. Commit soon afterwards,
- * because other invoices wait for their numbers until then.
+ * queues its PDF, e-mail and collection, and numbers it last. Commit soon
+ * afterwards, because other invoices wait for their numbers until then.
  */
 export async function issueInvoice(db, contract, draft, now) {
   const { customerId } = contract;
@@ -74,7 +74,8 @@ export async function issueInvoice(db, contract, draft, now) {
     { customerId, invoiceId },
     { priority: DELIVERY_PRIORITY },
   );
-  const invoice = await insertInvoice(db, {
+  await enqueueCollection(db, { ...terms, id: invoiceId }, now);
+  return insertInvoice(db, {
     ...terms,
     id: invoiceId,
     customerId,
@@ -85,6 +86,4 @@ export async function issueInvoice(db, contract, draft, now) {
     issuedOn: today,
     content,
   });
-  await enqueueCollection(db, invoice, now);
-  return invoice;
 }

@@ -57,7 +57,7 @@ function InvoiceFacts({ invoice }) {
       )}
       <KeyValueRow
         label={t('invoices.vat', { vatRatePct })}
-        value={formatEur(invoice.vatEur)}
+        value={formatEur(Math.abs(invoice.vatEur))}
       />
     </Card>
   );
