@@ -72,7 +72,9 @@ function listSettlementLines(input, kind, cost) {
 
 // Only energy that no smart meter measured can be corrected by a later reading.
 function getClosingRegisterWh({ model, period, consumptionDays }, energy) {
-  if (model.readings.length === 0 || consumptionDays.length > 0) {
+  const hasIntervals =
+    period.end > model.readingPeriod.end && consumptionDays.length > 0;
+  if (model.readings.length === 0 || hasIntervals) {
     return null;
   }
   const openingWh =

@@ -160,6 +160,17 @@ test('uses readings until the first interval and intervals from then on', () => 
   );
 });
 
+test('keeps a closing value for a smart meter that delivered nothing', () => {
+  const { closingRegisterWh } = settleFebruary({
+    today: '2025-03-15',
+    consumptionDays: [],
+    valuesByDate: { '2025-02-01': 1000 },
+  });
+
+  // 28 days at the quote's 10 kWh.
+  assert.equal(closingRegisterWh, 1_280_000);
+});
+
 test("corrects last year's estimate when intervals begin with this period", () => {
   const { draft } = settleFebruary({
     contract: {
