@@ -75,6 +75,13 @@ export default [
   { name: 'signUp-7-summary', run: openSummary },
   { name: 'signUp-8-success', run: placeOrder },
   {
+    name: 'signUp-missing-consent',
+    async run(tools) {
+      await openSummary(tools);
+      await tools.pressButton(tools.t('signUp.summary.order'));
+    },
+  },
+  {
     name: 'signUp-invalid-quote',
     async run(tools) {
       const { t, fillField, pressControl, pressButton } = tools;

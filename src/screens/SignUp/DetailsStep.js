@@ -65,7 +65,9 @@ export default function DetailsStep({ form, postcode, onBack, onContinue }) {
           form={form}
           name="street"
           nextName="city"
-          autoComplete="address-line1"
+          // Android takes "address-line1" for the region.
+          autoComplete="street-address"
+          textContentType="streetAddressLine1"
         />
         <DetailField
           form={form}

@@ -24,6 +24,15 @@ export default function TariffFields({ form, scrollRef }) {
     validate: (value, values) => validateTariff(value, values.meterType),
   });
 
+  async function selectOption(field, option) {
+    field.onChange(option);
+    await form.trigger('tariff');
+    // The price risk, or the need for a smart meter, appears below the option.
+    if (option === 'dynamic') {
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    }
+  }
+
   function renderOptions(field, options) {
     return options.map(option => (
       <OptionCard
@@ -32,10 +41,7 @@ export default function TariffFields({ form, scrollRef }) {
         title={t(`signUp.options.${option}.title`)}
         caption={t(`signUp.options.${option}.caption`)}
         isSelected={field.value === option}
-        onPress={() => {
-          field.onChange(option);
-          form.trigger('tariff');
-        }}
+        onPress={() => selectOption(field, option)}
       />
     ));
   }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
+import { useCustomer } from '../../stores/session';
 import { EMPTY_PAYMENT_VALUES } from '../Payments/paymentForm';
 
 /**
@@ -7,6 +8,7 @@ import { EMPTY_PAYMENT_VALUES } from '../Payments/paymentForm';
  * values survive going back, and they are never written to storage.
  */
 export function useSignUpForms(referralCode = '') {
+  const customer = useCustomer();
   const quote = useForm({
     defaultValues: {
       postcode: '',
@@ -17,7 +19,7 @@ export function useSignUpForms(referralCode = '') {
   });
   const details = useForm({
     defaultValues: {
-      name: '',
+      name: customer?.name ?? '',
       street: '',
       city: '',
       meterNumber: '',
