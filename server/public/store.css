@@ -27,9 +27,11 @@ dd {
 h1 {
   font-size: 1.375rem;
 }
+
 h2 {
   font-size: 1.0625rem;
 }
+
 ul {
   list-style: none;
 }
@@ -81,9 +83,11 @@ footer {
   justify-content: space-between;
   gap: 4px 12px;
 }
+
 .spread > div {
   min-width: 0;
 }
+
 li.spread {
   align-items: baseline;
 }
@@ -92,15 +96,19 @@ li.spread {
 .caption {
   color: var(--secondary-text);
 }
+
 .caption {
   font-size: 0.75rem;
 }
+
 .centered {
   text-align: center;
 }
+
 .multiline {
   white-space: pre-line;
 }
+
 .amount {
   white-space: nowrap;
 }
@@ -175,9 +183,15 @@ li.spread {
 }
 
 .categories {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
   gap: 6px;
+}
+
+.categories .pill {
+  justify-content: center;
+  padding: 0;
+  font-size: 0.8125rem;
 }
 
 /* Cards */
@@ -261,6 +275,7 @@ li.spread {
   padding: 12px 8px;
   text-align: center;
 }
+
 .state .button {
   width: auto;
   margin-top: 8px;
@@ -272,6 +287,7 @@ li.spread {
   background: var(--wheat);
   color: var(--dark-gold);
 }
+
 .state-icon .icon {
   display: block;
   width: 36px;
@@ -282,6 +298,7 @@ li.spread {
   background: var(--success-surface);
   color: var(--success-text);
 }
+
 .warning {
   background: var(--warning-surface);
   color: var(--warning-text);
@@ -303,16 +320,19 @@ li.spread {
   padding: 6px 6px 12px;
   border-radius: 18px;
 }
+
 .product h2 {
   margin-top: 8px;
   font-size: 0.875rem;
   hyphens: auto;
   hyphenate-limit-chars: 14;
 }
+
 .product h2,
 .product p {
   padding: 0 6px;
 }
+
 .product .price {
   margin-top: auto;
   padding-top: 4px;
@@ -327,6 +347,7 @@ li.spread {
   background: var(--wheat);
   object-fit: cover;
 }
+
 .artwork.large {
   aspect-ratio: 4 / 3;
   border-radius: 22px;
@@ -336,6 +357,7 @@ li.spread {
   font-size: 1.0625rem;
   font-weight: 700;
 }
+
 .price.large {
   font-size: 1.75rem;
 }
@@ -346,6 +368,7 @@ li.spread {
   padding: 3px 0;
   font-size: 0.875rem;
 }
+
 .features .icon {
   color: var(--green);
 }
@@ -375,11 +398,13 @@ li.spread {
   gap: 0 12px;
   padding: 2px 12px 10px 10px;
 }
+
 .cart-line .artwork {
   grid-row: span 2;
   margin-top: 8px;
   aspect-ratio: 1;
 }
+
 .cart-line .spread {
   flex-wrap: wrap;
   gap: 4px;
@@ -393,6 +418,7 @@ li.spread {
   font-size: 0.875rem;
   font-weight: 700;
 }
+
 .cart-line a {
   color: inherit;
   text-decoration: none;
@@ -404,6 +430,7 @@ li.spread {
   border-radius: 22px;
   background: var(--page);
 }
+
 .stepper button {
   display: grid;
   place-items: center;
@@ -422,9 +449,11 @@ li.spread {
   border-radius: 12px;
   background: var(--white);
 }
+
 .voucher.applied {
   border-color: var(--green);
 }
+
 .voucher.applied strong,
 .discount {
   color: var(--success-text);
@@ -435,27 +464,33 @@ li.spread {
   gap: 6px;
   font-size: 0.875rem;
 }
+
 .totals div {
   display: flex;
   justify-content: space-between;
   gap: 12px;
 }
+
 .totals dt {
   color: var(--secondary-text);
 }
+
 .totals dd {
   font-weight: 700;
   white-space: nowrap;
 }
+
 .section .totals,
 .total {
   padding-top: 10px;
   border-top: var(--divider);
 }
+
 .total {
   margin-top: 4px;
   font-size: 1.0625rem;
 }
+
 .total dt {
   color: inherit;
   font-weight: 700;
@@ -484,14 +519,26 @@ select {
 .field input {
   width: 100%;
 }
+
+select {
+  padding: 0 36px 0 18px;
+  border-radius: 26px;
+  background: url('/assets/chevronDown.svg') right 12px center / 20px no-repeat
+    var(--white);
+  font-weight: 700;
+  appearance: none;
+}
+
 .field [aria-invalid] {
   border: 2px solid var(--error-text);
 }
+
 .field-error {
   margin-top: 4px;
   color: var(--error-text);
   font-size: 0.75rem;
 }
+
 .field-pair {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
@@ -501,11 +548,13 @@ select {
 details.card {
   padding-block: 0;
 }
+
 summary {
   padding: 13px 0;
   font-size: 0.875rem;
   font-weight: 700;
 }
+
 details p {
   padding-bottom: 12px;
 }

@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
 import { findBestVoucher, priceStoreOrder, sumEur } from '@arnika/domain';
+import { lockCustomer } from '../customers/queries.js';
+import { runTransaction } from '../database/query.js';
 import { getBalanceEur, listOpenVouchers } from '../wallet/queries.js';
-import { issueVoucher } from '../wallet/vouchers.js';
+import { closeVoucher, openVoucher } from '../wallet/vouchers.js';
 import { listCartItems } from './queries.js';
 
 /**
@@ -15,6 +17,10 @@ export async function loadCart(db, { customerId, voucherCode }, now) {
   const balanceEur = await getBalanceEur(db, customerId);
 
   const vouchers = openVouchers.filter(({ expiresAt }) => expiresAt > now);
+  const creditEur = sumEur([
+    balanceEur,
+    ...openVouchers.map(({ amountEur }) => amountEur),
+  ]);
   const { subtotalEur } = priceStoreOrder(items);
   const voucher = voucherCode
     ? vouchers.find(({ code }) => code === voucherCode)
@@ -24,12 +30,8 @@ export async function loadCart(db, { customerId, voucherCode }, now) {
     pieceCount: items.reduce((sum, item) => sum + item.quantity, 0),
     voucher,
     vouchers,
-    // What a new voucher from the wallet's balance would take off.
-    walletDiscountEur: Math.min(balanceEur, subtotalEur),
-    creditEur: sumEur([
-      balanceEur,
-      ...openVouchers.map(({ amountEur }) => amountEur),
-    ]),
+    creditEur,
+    usableCreditEur: Math.min(creditEur, subtotalEur),
   };
 }
 
@@ -39,21 +41,24 @@ export function getCartFingerprint({ lines, voucher }) {
   return hash('sha256', JSON.stringify([terms, voucher?.id]));
 }
 
-/** Turns as much of the wallet's balance as the cart can use into a voucher. */
-export async function issueCartVoucher(
-  context,
-  { customerId, idempotencyKey },
-) {
-  const { walletDiscountEur } = await loadCart(
-    context.pool,
-    { customerId },
-    context.clock.now(),
-  );
-  if (walletDiscountEur > 0) {
-    await issueVoucher(context, {
-      customerId,
-      idempotencyKey,
-      amountEur: walletDiscountEur,
-    });
-  }
+/**
+ * Gives the customer one voucher for all the credit that the cart can use,
+ * unless they have one. Smaller vouchers are cancelled if the balance is too low.
+ */
+export function issueCartVoucher({ pool, clock }, customerId) {
+  const now = clock.now();
+  return runTransaction(pool, async db => {
+    await lockCustomer(db, customerId);
+    const cart = await loadCart(db, { customerId }, now);
+    const amountEur = cart.usableCreditEur;
+    if (cart.voucherEur >= amountEur) {
+      return;
+    }
+    if ((await getBalanceEur(db, customerId)) < amountEur) {
+      for (const voucher of await listOpenVouchers(db, customerId)) {
+        await closeVoucher(db, voucher, { status: 'cancelled' }, now);
+      }
+    }
+    await openVoucher(db, { customerId, amountEur }, now);
+  });
 }

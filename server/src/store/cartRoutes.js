@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
-import { idempotencyKeySchema } from '../http/schemas.js';
 import { STORE_PAGE_CONFIG } from './access.js';
 import { issueCartVoucher, loadCart } from './cart.js';
 import { setCartQuantity } from './queries.js';
@@ -16,24 +13,22 @@ export async function registerCartRoutes(app, { context }) {
     handler: async ({ session: { customerId }, query }, reply) =>
       sendStorePage(context, reply, 'cart', {
         cart: await loadCart(pool, { ...query, customerId }, clock.now()),
-        idempotencyKey: randomUUID(),
       }),
   });
 
   app.post('/store/cart', {
     config: STORE_PAGE_CONFIG,
-    schema: { body: cartItemSchema },
-    handler: async ({ session: { customerId }, body }, reply) => {
+    schema: { querystring: voucherChoiceSchema, body: cartItemSchema },
+    handler: async ({ session: { customerId }, query, body }, reply) => {
       await setCartQuantity(pool, { ...body, customerId });
-      return reply.redirect('/store/cart', 303);
+      return reply.redirect(`/store/cart?${new URLSearchParams(query)}`, 303);
     },
   });
 
   app.post('/store/cart/voucher', {
     config: STORE_PAGE_CONFIG,
-    schema: { body: z.object({ idempotencyKey: idempotencyKeySchema }) },
-    handler: async ({ session: { customerId }, body }, reply) => {
-      await issueCartVoucher(context, { ...body, customerId });
+    handler: async ({ session }, reply) => {
+      await issueCartVoucher(context, session.customerId);
       return reply.redirect('/store/cart', 303);
     },
   });

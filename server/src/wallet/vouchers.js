@@ -33,47 +33,40 @@ function createVoucherCode() {
   return Array.from({ length: 3 }, () => createReadableCode(4)).join('-');
 }
 
-/**
- * Debits the wallet for `{ customerId, amountEur, idempotencyKey? }` and returns
- * the voucher. A repeated idempotencyKey returns its voucher.
- */
-export function issueVoucher({ pool, clock }, request) {
+/** Debits the wallet for `{ customerId, amountEur, idempotencyKey? }` and returns the voucher. */
+export async function openVoucher(db, request, now) {
   const { customerId, amountEur } = request;
-  const now = clock.now();
-  return runTransaction(pool, async db => {
-    await lockCustomer(db, customerId);
-    const storedVoucher = await findVoucherByIdempotencyKey(db, request);
-    if (storedVoucher) {
-      return storedVoucher;
-    }
-    throwIfInvalid(
-      validateVoucherAmount(amountEur, await getBalanceEur(db, customerId)),
-    );
-    const openVouchers = await listOpenVouchers(db, customerId);
-    if (openVouchers.length >= MAX_OPEN_VOUCHER_COUNT) {
-      throw new ConflictError({ code: 'TOO_MANY_VOUCHERS' });
-    }
+  const balanceEur = await getBalanceEur(db, customerId);
+  throwIfInvalid(validateVoucherAmount(amountEur, balanceEur));
+  const openVouchers = await listOpenVouchers(db, customerId);
+  if (openVouchers.length >= MAX_OPEN_VOUCHER_COUNT) {
+    throw new ConflictError({ code: 'TOO_MANY_VOUCHERS' });
+  }
 
-    const voucher = await insertVoucher(
-      db,
-      {
-        ...request,
-        code: createVoucherCode(),
-        expiresAt: getVoucherExpiry(now),
-      },
-      now,
-    );
-    await addWalletEntry(
-      db,
-      {
-        customerId,
-        amountEur: -amountEur,
-        reason: 'voucher_issued',
-        voucherId: voucher.id,
-      },
-      now,
-    );
-    return voucher;
+  const voucher = await insertVoucher(
+    db,
+    { ...request, code: createVoucherCode(), expiresAt: getVoucherExpiry(now) },
+    now,
+  );
+  await addWalletEntry(
+    db,
+    {
+      customerId,
+      amountEur: -amountEur,
+      reason: 'voucher_issued',
+      voucherId: voucher.id,
+    },
+    now,
+  );
+  return voucher;
+}
+
+/** openVoucher in a transaction of its own. A repeated idempotencyKey returns its voucher. */
+export function issueVoucher({ pool, clock }, request) {
+  return runTransaction(pool, async db => {
+    await lockCustomer(db, request.customerId);
+    const storedVoucher = await findVoucherByIdempotencyKey(db, request);
+    return storedVoucher ?? openVoucher(db, request, clock.now());
   });
 }
 
