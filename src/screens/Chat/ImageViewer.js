@@ -23,6 +23,7 @@ export default function ImageViewer({ row, onClose }) {
         </ZoomView>
         <IconButton
           icon="close"
+          variant="outlined"
           label={t('common.close')}
           onPress={onClose}
           style={[styles.closeButton, { top: insets.top + spacing.sm }]}

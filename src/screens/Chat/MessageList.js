@@ -23,7 +23,7 @@ export default function MessageList({ rows, olderCursor }) {
   const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [viewedRow, setViewedRow] = useState(null);
-  const newestQueuedKey = rows.at(-1).queueItem?.idempotencyKey;
+  const newestQueueItem = rows.at(-1).queueItem;
 
   const [loadOlderPage, isLoadingOlder] = useAsyncAction(async () => {
     const page = await fetchHistoryPage(olderCursor);
@@ -35,11 +35,12 @@ export default function MessageList({ rows, olderCursor }) {
     [],
   );
 
+  // Shows what the customer has just sent, or why it was refused.
   useEffect(() => {
-    if (newestQueuedKey) {
+    if (newestQueueItem) {
       listRef.current.scrollToEnd();
     }
-  }, [newestQueuedKey]);
+  }, [newestQueueItem]);
 
   const olderPageControl = isLoadingOlder ? (
     <ActivityIndicator
