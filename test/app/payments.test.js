@@ -1,7 +1,7 @@
 import { getNextMonthStart } from '@arnika/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
-import { CARD_DETAILS } from '../helpers/customerFlows';
+import { addReadings, CARD_DETAILS } from '../helpers/customerFlows';
 import {
   fillField,
   pressButton,
@@ -15,17 +15,26 @@ const server = setUpServer({ now: '2023-12-01T09:00:00Z' });
 
 let monthStart = '2023-12-01';
 
-/** Opens Billing for a new customer, whose first deposit of 80 € has failed a month later. */
-async function openBillingAfterFailedCard() {
+function advanceToNextMonth() {
   monthStart = getNextMonthStart(monthStart);
+  return server.setClock(`${monthStart}T09:00:00Z`);
+}
+
+/** A new card customer whose first deposit of 80 € has been charged with outcome. */
+async function chargeFirstDeposit(outcome) {
   await server.api.put('/dev/billing', { outcome: 'succeed' });
   const customer = await server.signUp({
     paymentMethod: CARD_DETAILS,
-    startDate: monthStart,
+    startDate: getNextMonthStart(monthStart),
   });
-  await server.api.put('/dev/billing', { outcome: 'fail' });
-  await server.setClock(`${monthStart}T09:00:00Z`);
+  await server.api.put('/dev/billing', { outcome });
+  await advanceToNextMonth();
   await server.api.put('/dev/billing', { outcome: 'succeed' });
+  return customer;
+}
+
+async function openBillingAfterFailedCard() {
+  const customer = await chargeFirstDeposit('fail');
   const app = await renderApp(server, { customer });
   await pressTab('Billing');
   return app;
@@ -113,4 +122,22 @@ test("a payment's receipt says why it failed", async () => {
 
   const sheet = within(await screen.findByTestId('sheet'));
   expect(sheet.getByText('Your card was declined.')).toBeOnTheScreen();
+});
+
+test("a card customer enters the IBAN for a refund from Home's banner", async () => {
+  const customer = await chargeFirstDeposit('succeed');
+  await addReadings(customer, { [monthStart]: 1000 });
+  await customer.post(`/contracts/${customer.contract.id}/cancellation`, {});
+  await advanceToNextMonth();
+  await addReadings(customer, { [monthStart]: 1100 });
+  await server.setClock(`${monthStart}T12:00:00Z`);
+  await renderApp(server, { customer });
+
+  await pressButton('Enter IBAN');
+  await fillField('IBAN', 'DE02100500000054540402');
+  await pressButton('Refund to this account');
+
+  expect(
+    await screen.findByText(/refund to the account ending 0402/),
+  ).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 async function openPaymentList({ t, openTab, pressControl }) {
   await openTab('Billing');
-  await pressControl('tab', t('billing.sections.payments'));
+  await pressControl('tab', t('billing.tabs.payments'));
 }
 
 // No test login pays by card and is owed money.
@@ -43,11 +43,10 @@ export default [
   {
     name: 'payments-refund-account',
     login: 'overdue',
-    async run({ t, page, openScreen, fillField }) {
+    async run({ t, page, openTab, pressButton, fillField }) {
       await stubPendingRefund(page);
-      await page.reload();
-      await page.getByText(t('payments.refund.action')).waitFor();
-      await openScreen('RefundAccount');
+      await openTab('Billing');
+      await pressButton(t('payments.refund.action'));
       await fillField(t('payments.fields.iban'), 'DE89370400440532013000');
     },
   },

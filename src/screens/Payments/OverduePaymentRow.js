@@ -4,7 +4,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { getPaymentTitle } from './paymentDisplay';
 import PayNowButton from './PayNowButton';
 
-export default function OverduePaymentRow({ payment }) {
+export default function OverduePaymentRow({ payment, currentMethod }) {
   const { t } = useTranslation();
   const { formatEur } = useFormat();
   return (
@@ -18,7 +18,7 @@ export default function OverduePaymentRow({ payment }) {
     >
       <PayNowButton
         invoice={{ id: payment.invoiceId, status: 'overdue' }}
-        label={t('payments.overdue.retry')}
+        label={t('payments.overdue.retry', { last4: currentMethod.last4 })}
         variant="outlined"
       />
     </ListRow>

@@ -69,7 +69,11 @@ export default function PaymentMethodScreen({ navigation }) {
           <>
             <CurrentMethodCard paymentMethod={currentMethod} />
             {overduePayments.map(payment => (
-              <OverduePaymentRow key={payment.invoiceId} payment={payment} />
+              <OverduePaymentRow
+                key={payment.invoiceId}
+                payment={payment}
+                currentMethod={currentMethod}
+              />
             ))}
             <SectionCard
               icon="swap-horizontal"

@@ -12,6 +12,7 @@ export default function PaymentRow({ payment, onPress }) {
   const { t } = useTranslation();
   const { formatDate, formatEur } = useFormat();
   const { amountEur, date, method, status } = payment;
+  const isRefund = amountEur < 0;
 
   return (
     <ListRow
@@ -19,8 +20,8 @@ export default function PaymentRow({ payment, onPress }) {
       tone={status === 'failed' ? 'error' : 'neutral'}
       title={getPaymentTitle(t, payment)}
       caption={formatDate(date)}
-      value={formatEur(Math.abs(amountEur))}
-      valueColor={amountEur < 0 ? colors.success : colors.text}
+      value={isRefund ? `+${formatEur(-amountEur)}` : formatEur(amountEur)}
+      valueColor={isRefund ? colors.success : colors.text}
       status={describePaymentStatus(t, payment)}
       onPress={onPress}
     />
