@@ -9,7 +9,7 @@ import { answerDebitFile } from './fakeBank.js';
 
 async function settleDebits(context, directory) {
   const path = join(directory, 'debits.xml');
-  const batch = await exportBatch(context, {
+  const { batch } = await exportBatch(context, {
     kind: 'debit',
     renderFile: renderDebitFile,
     path,

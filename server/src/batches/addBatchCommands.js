@@ -1,13 +1,13 @@
 import { describeBatch, describeUnwrittenBatch } from './describeBatch.js';
 import { exportBatch } from './exportBatch.js';
-import { listLatestBatches, listUnwrittenBatches } from './queries.js';
+import { listLatestBatches } from './queries.js';
 
 /** Adds "export" and "list" for one kind of batch to the command parent. */
 export function addBatchCommands(parent, createAction, options) {
   const { description, kind, renderFile, settingKeys } = options;
 
   async function runExport(context, path, { batch: batchId }) {
-    const batch = await exportBatch(context, {
+    const { batch, unwrittenBatches } = await exportBatch(context, {
       kind,
       renderFile,
       path,
@@ -18,7 +18,7 @@ export function addBatchCommands(parent, createAction, options) {
         ? `Wrote batch ${describeBatch(batch)} to ${path}`
         : `No ${kind}s are pending, so no file was written.`,
     );
-    for (const unwrittenBatch of await listUnwrittenBatches(context.pool)) {
+    for (const unwrittenBatch of unwrittenBatches) {
       context.print(describeUnwrittenBatch(unwrittenBatch));
     }
   }

@@ -1,8 +1,7 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { getNextBankingDay, toBerlinDate } from '@arnika/domain';
-import { runTransaction } from '../database/query.js';
 import { OperatorError } from '../errors.js';
 import { markPaymentsSucceeded } from '../payments/paymentResults.js';
 import { createReadableCode } from '../security/secrets.js';
@@ -10,7 +9,8 @@ import {
   findBatch,
   insertBatch,
   listBatchPayments,
-  lockBankFiles,
+  listUnwrittenBatches,
+  lockBankFilesForSession,
   markBatchWritten,
 } from './queries.js';
 
@@ -53,47 +53,36 @@ async function requireUnansweredBatch(db, kind, batchId) {
   return batch;
 }
 
-function commitBatch({ pool, clock, config }, options, temporaryPath) {
+async function writeBatch(db, { clock, config }, options, temporaryPath) {
   const { kind, batchId, path, renderFile } = options;
-  return runTransaction(pool, async db => {
-    await lockBankFiles(db);
-    const batch = batchId
-      ? await requireUnansweredBatch(db, kind, batchId)
-      : await createBatch(db, kind, clock.now());
-    if (!batch) {
-      return null;
-    }
-    assertPathIsFree(path);
-    const payments = await listBatchPayments(db, batch.id);
-    if (kind === 'refund') {
-      // A transfer made from a CSV file need not carry our EndToEndId, so no
-      // statement can be relied on to confirm it.
-      await markPaymentsSucceeded(
-        db,
-        payments.map(({ id }) => id),
-      );
-    }
-    await writeFile(temporaryPath, renderFile(config, batch, payments), {
-      mode: 0o600,
-      flush: true,
-    });
-    return batch;
+  const batch = batchId
+    ? await requireUnansweredBatch(db, kind, batchId)
+    : await createBatch(db, kind, clock.now());
+  if (!batch) {
+    return null;
+  }
+  assertPathIsFree(path);
+  const payments = await listBatchPayments(db, batch.id);
+  if (kind === 'refund') {
+    // A transfer made from a CSV file need not carry our EndToEndId, so no
+    // statement can be relied on to confirm it.
+    await markPaymentsSucceeded(
+      db,
+      payments.map(({ id }) => id),
+    );
+  }
+  await writeFile(temporaryPath, renderFile(config, batch, payments), {
+    mode: 0o600,
+    flush: true,
   });
-}
-
-function publishFile({ pool, clock }, batch, temporaryPath, path) {
-  return runTransaction(pool, async db => {
-    await lockBankFiles(db);
-    assertPathIsFree(path);
-    await rename(temporaryPath, path);
-    await markBatchWritten(db, batch.id, clock.now());
-  });
+  return batch;
 }
 
 /**
  * Writes the pending payments of options.kind to options.path as a new batch, or
- * the batch options.batchId again. Returns the batch, or null if nothing is pending.
- * options.renderFile(config, batch, payments) gives the file's text.
+ * the batch options.batchId again. options.renderFile(config, batch, payments)
+ * gives the file's text. Returns `batch`, which is null if nothing is pending,
+ * and the `unwrittenBatches` that interrupted exports have left.
  *
  * The file reaches its path only after the commit, so a crash never leaves a
  * file there whose payments the next export would contain too.
@@ -104,16 +93,27 @@ export async function exportBatch(context, options) {
     dirname(path),
     `.${createReadableCode(8)}.partial`,
   );
+  const db = await context.pool.connect();
   try {
-    const batch = await commitBatch(context, options, temporaryPath);
+    await lockBankFilesForSession(db);
+    await db.query('begin');
+    const batch = await writeBatch(db, context, options, temporaryPath);
+    await db.query('commit');
     if (batch) {
-      await publishFile(context, batch, temporaryPath, path);
+      assertPathIsFree(path);
+      await rename(temporaryPath, path);
+      await markBatchWritten(db, batch.id, context.clock.now());
     }
-    return batch;
+    return { batch, unwrittenBatches: await listUnwrittenBatches(db) };
   } catch (error) {
-    await rm(temporaryPath, { force: true });
+    if (existsSync(temporaryPath)) {
+      await rm(temporaryPath);
+    }
     throw error.path
       ? new OperatorError(`Cannot write ${path}: ${error.code}`)
       : error;
+  } finally {
+    // Closing the connection frees the lock and rolls back an open transaction.
+    db.release(true);
   }
 }

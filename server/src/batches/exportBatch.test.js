@@ -35,6 +35,16 @@ test('concurrent exports write a debit once', async () => {
   assert.equal(files.flatMap(file => file?.debits ?? []).length, 1);
 });
 
+test('does not take a concurrent export for an interrupted one', async () => {
+  await server.signUpWithInvoice();
+
+  const outputs = await Promise.all(
+    [1, 2, 3].map(() => server.runCli('sepa', 'export', server.createPath())),
+  );
+
+  assert.doesNotMatch(outputs.join(), /interrupted/);
+});
+
 test('refuses to overwrite a file, and keeps the debits pending', async () => {
   await server.signUpWithInvoice();
   const path = server.createPath();

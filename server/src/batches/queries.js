@@ -10,6 +10,14 @@ export function lockBankFiles(db) {
   );
 }
 
+/** The same lock, held beyond a commit until the connection closes. */
+export function lockBankFilesForSession(db) {
+  return executeStatement(
+    db,
+    "select pg_advisory_lock(hashtext('bank_files'))",
+  );
+}
+
 /** Puts every exportable payment of a kind into a new batch. Returns null if there is none. */
 export function insertBatch(db, { id, kind, executionDate }, now) {
   return queryRow(

@@ -1,6 +1,6 @@
 import { DAY_MS, toBerlinDate } from '@arnika/domain';
 import { requireCurrentContract } from '../contracts/currentContract.js';
-import { lockCustomer } from '../customers/queries.js';
+import { lockLoggedInCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { redirectPendingRefunds } from '../refunds/queries.js';
@@ -54,7 +54,7 @@ export async function changePaymentMethod(context, { customerId, details }) {
   const { paymentMethod, retries } = await runTransaction(
     context.pool,
     async db => {
-      await lockCustomer(db, customerId);
+      await lockLoggedInCustomer(db, customerId);
       const savedMethod = await savePaymentMethod(
         db,
         customerId,

@@ -1,5 +1,5 @@
 import { DAY_MS, getNextBankingDay, toBerlinDate } from '@arnika/domain';
-import { lockCustomer } from '../customers/queries.js';
+import { lockLoggedInCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { ConflictError, NotFoundError } from '../errors.js';
@@ -62,7 +62,7 @@ export async function payOverdueInvoice(context, { customerId, invoiceId }) {
   });
   const today = toBerlinDate(context.clock.now());
   const payment = await runTransaction(context.pool, async db => {
-    await lockCustomer(db, customerId);
+    await lockLoggedInCustomer(db, customerId);
     const invoice = await findInvoiceById(db, invoiceId);
     if (invoice?.customerId !== customerId) {
       throw new NotFoundError();

@@ -1,5 +1,5 @@
 import { DAY_MS, validateIban } from '@arnika/domain';
-import { lockCustomer } from '../customers/queries.js';
+import { lockLoggedInCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { ConflictError, throwIfInvalid } from '../errors.js';
@@ -21,7 +21,7 @@ export async function setRefundAccount(context, { customerId, ...details }) {
     windowMs: DAY_MS,
   });
   return runTransaction(context.pool, async db => {
-    await lockCustomer(db, customerId);
+    await lockLoggedInCustomer(db, customerId);
     const { id, last4, accountHolder } = await insertPaymentMethod(
       db,
       {
