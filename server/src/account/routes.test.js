@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { requireSuccess } from '../../../test/helpers/apiClient.js';
+import { connectCustomer } from '../../../test/helpers/chatClients.js';
+import { emitMessage, IMAGE_BASE64 } from '../../../test/helpers/chatFlows.js';
 import {
   addReadings,
   CARD_DETAILS,
@@ -138,6 +140,22 @@ test('deletes the readings with the account', async () => {
     [customer.contract.id],
   );
   assert.deepEqual(readings, []);
+});
+
+test('deletes a photo that a chat message refers to', async t => {
+  const customer = await connectCustomer(t, server);
+  const { photoPath } = await requireSuccess(
+    customer.post('/photos', { base64: IMAGE_BASE64 }),
+  );
+  await emitMessage(customer.socket, { imagePath: photoPath });
+
+  await customer.delete('/me');
+
+  const photos = await server.queryRows(
+    'select id from photos where customer_id = $1',
+    [customer.id],
+  );
+  assert.deepEqual(photos, []);
 });
 
 test('ends the sessions on other devices', async () => {
