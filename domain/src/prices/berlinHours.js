@@ -1,10 +1,8 @@
-import moment from 'moment-timezone';
-import { countHours, getDayStart, TIME_ZONE } from '../time/berlinTime.js';
+import { berlinZone } from '../time/berlinMoment.js';
+import { countHours, getDayStart } from '../time/berlinTime.js';
 import { HOUR_MS } from '../time/calendar.js';
 
 const SUMMER_AND_WINTER_OFFSET_HOURS = [2, 1];
-
-const berlinZone = moment.tz.zone(TIME_ZONE);
 
 function getOffsetHours(instantMs) {
   return -berlinZone.utcOffset(instantMs) / 60;
