@@ -8,6 +8,14 @@ import { requireCurrentContract } from '../contracts/currentContract.js';
 import { findTariff } from '../tariffs/queries.js';
 import { getPricedTotals, getWholesaleTotals } from './historyQueries.js';
 
+// A contract can be older than the oldest imported tariff.
+async function findSigningTariff(db, { postcode, createdAt }, now) {
+  return (
+    (await findTariff(db, postcode, toBerlinDate(createdAt))) ??
+    findTariff(db, postcode, toBerlinDate(now))
+  );
+}
+
 async function priceOnDynamicTariff(db, { contract, tariff, period }) {
   const { energyWh, wholesaleMicroCt } = await getWholesaleTotals(
     db,
@@ -31,11 +39,7 @@ export async function compareTariffs(
   { customerId, range, date = toBerlinDate(clock.now()) },
 ) {
   const contract = await requireCurrentContract(pool, customerId, clock.now());
-  const tariff = await findTariff(
-    pool,
-    contract.postcode,
-    toBerlinDate(contract.createdAt),
-  );
+  const tariff = await findSigningTariff(pool, contract, clock.now());
   const period = getCalendarPeriod(range, date);
   const isDynamic = contract.tariff === 'dynamic';
   const fixedPriceCt = isDynamic ? tariff.workPriceCt : contract.workPriceCt;

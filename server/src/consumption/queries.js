@@ -100,3 +100,12 @@ export function upsertDays(db, days) {
     ],
   );
 }
+
+/** Deletes what was delivered ahead for days from date on, which a contract no longer covers. */
+export function deleteDaysFrom(db, contractId, date) {
+  return executeStatement(
+    db,
+    'delete from consumption_days where contract_id = $1 and date >= $2',
+    [contractId, date],
+  );
+}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { savePriceCap } from '../../api/prices';
 import {
+  AppText,
   Button,
-  Caption,
   EmptyState,
   ResourceView,
   Screen,
@@ -56,7 +56,9 @@ export default function PriceCapScreen() {
   // BGB §312j: the terms stand directly above the order button.
   const orderFooter = chosenOffer && (
     <>
-      <Caption>{t('priceCap.order.summary', chosenOffer)}</Caption>
+      <AppText variant="caption" isBold>
+        {t('priceCap.order.summary', chosenOffer)}
+      </AppText>
       <Button
         label={t('priceCap.order.button')}
         isBusy={isBusy}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
+import Svg, { Circle, Polyline } from 'react-native-svg';
 
 const HEIGHT = 56;
 const DOT_RADIUS = 4;
@@ -33,11 +33,6 @@ export default function WattsTrace({ recentWatts, color }) {
       style={styles.trace}
     >
       <Svg width={width} height={HEIGHT}>
-        <Polygon
-          points={`0,${HEIGHT} ${points} ${endX},${HEIGHT}`}
-          fill={color}
-          fillOpacity={0.1}
-        />
         <Polyline
           points={points}
           fill="none"
