@@ -68,6 +68,11 @@ export async function buildApp(dependencies) {
   app.decorateRequest('session', null);
   app.addHook('preParsing', request => authenticateRequest(context, request));
 
+  // A connection that finishes its request during shutdown must not stay open.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   await attachSocketServer(app, context);
   await registerOpenApi(app);
   await registerAssets(app);

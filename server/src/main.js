@@ -8,6 +8,7 @@ await runProcess(async () => {
   await app.listen({ host: context.config.host, port: context.config.port });
 
   await waitForShutdownSignal();
+  context.logger.info('Shutting down');
   await app.close();
   await closeContext(context);
 });

@@ -9,6 +9,7 @@ await runProcess(async () => {
   context.logger.info('Worker started');
 
   await waitForShutdownSignal();
+  context.logger.info('Shutting down');
   await worker.stop();
   await closeContext(context);
 });

@@ -30,6 +30,8 @@ export function createRunnerOptions(context, jobs) {
     pgPool: context.pool,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
+    // Unlike single results, batched ones are awaited when the runner stops.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createQueueLogger(context.logger),
     taskList: Object.fromEntries(
       jobs.map(job => [
