@@ -25,7 +25,8 @@ function getQuotedName(databaseUrl) {
   return pg.escapeIdentifier(decodeURI(new URL(databaseUrl).pathname.slice(1)));
 }
 
-function runAdminStatement(databaseUrl, sql) {
+/** Runs sql in the database "postgres" of the same server. */
+export function runAdminStatement(databaseUrl, sql) {
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 
