@@ -90,7 +90,7 @@ create table products (
   name localized_text not null,
   summary localized_text not null,
   description localized_text not null,
-  -- One feature a line.
+  -- Separated by | or a line break.
   features localized_text not null,
   price_eur numeric(12, 2) not null check (price_eur > 0),
   delivery_day_count integer not null check (delivery_day_count > 0),

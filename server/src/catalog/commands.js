@@ -16,10 +16,11 @@ export default function addCatalogCommands(program, createAction) {
     .command('import')
     .description('import one list; placed orders keep their prices')
     .argument('<file>', 'CSV')
+    .option('--allow-empty', 'let a file without rows withdraw the whole list')
     .addHelpText('after', FILE_FORMATS)
     .action(
-      createAction(async (context, path) => {
-        context.print(await importCatalog(context, path));
+      createAction(async (context, path, options) => {
+        context.print(await importCatalog(context, path, options));
       }),
     );
 }

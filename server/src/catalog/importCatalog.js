@@ -50,7 +50,13 @@ function findFormat({ headers }) {
   return CATALOG_FORMATS[matchCounts.indexOf(Math.max(...matchCounts))];
 }
 
-function requireRowCount({ headerLine, rows }) {
+function requireRowCount({ headerLine, rows }, { allowEmpty }) {
+  if (rows.length === 0 && !allowEmpty) {
+    throw new ImportError(
+      headerLine,
+      'no row follows the header; to withdraw the whole list, pass --allow-empty',
+    );
+  }
   if (rows.length > MAX_ROW_COUNT) {
     throw new ImportError(
       headerLine,
@@ -60,11 +66,15 @@ function requireRowCount({ headerLine, rows }) {
 }
 
 /** Imports a file of one CatalogFormat, and returns a summary for the operator. */
-export async function importCatalog({ pool, printProgress }, path) {
+export async function importCatalog(
+  { pool, printProgress },
+  path,
+  options = {},
+) {
   const table = parseCsvTable(await readImportFile(path), COLUMNS);
   const format = findFormat(table);
   requireColumns(table, format.columnNames);
-  requireRowCount(table);
+  requireRowCount(table, options);
 
   const [keyName] = format.columnNames;
   const rows = removeDuplicates(table.rows, {

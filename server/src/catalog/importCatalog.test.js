@@ -157,6 +157,23 @@ test('imports nothing from a file with one bad row', async () => {
   assert.equal((await listItems('/perks'))[0].code, 'FILM5');
 });
 
+const PERK_HEADER = Object.keys(PERK).join(',');
+
+test('refuses a file without rows', async () => {
+  await assert.rejects(
+    importText(server, 'catalog', PERK_HEADER),
+    /no row follows the header/,
+  );
+});
+
+test('withdraws a whole list with --allow-empty', async () => {
+  await importRows(PERK);
+
+  await importText(server, 'catalog', PERK_HEADER, '--allow-empty');
+
+  assert.deepEqual(await listItems('/perks'), []);
+});
+
 const REFUSED_ROWS = [
   [
     'a fraction of a cent',

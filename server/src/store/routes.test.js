@@ -65,6 +65,14 @@ test("lists one category in the customer's language", async () => {
   assert.deepEqual(names, ['Balkon-Solarset', 'Mobiler Speicher']);
 });
 
+test("lists each of a product's features", async () => {
+  const store = await openStore(server, await server.logIn());
+
+  const { html } = await store.requestPage('/store/products/WALLBOX');
+
+  assert.equal(html.match(/<li>/g).length, 3);
+});
+
 test('leads from a withdrawn product back to the catalogue', async () => {
   const store = await openStore(server, await server.logIn());
 
