@@ -4,6 +4,6 @@ import { devEnvironment } from './backend/devEnvironment.js';
 import { loadDevClock } from './backend/loadDevClock.js';
 
 await runProcess(async () => {
-  const cli = await buildCli({ env: devEnvironment, loadClock: loadDevClock });
+  const cli = buildCli({ env: devEnvironment, loadClock: loadDevClock });
   await cli.parseAsync();
 });

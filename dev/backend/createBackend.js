@@ -4,7 +4,7 @@ import { createLogger } from '../../server/src/createLogger.js';
 import { createPool } from '../../server/src/database/createPool.js';
 import { migrateDatabase } from '../../server/src/database/migrateDatabase.js';
 import { createMailer } from '../../server/src/email/createMailer.js';
-import { loadJobs } from '../../server/src/features.js';
+import { ALL_JOBS } from '../../server/src/allJobs.js';
 import { closeContext } from '../../server/src/productionContext.js';
 import { createFakeBilling } from '../billing/createFakeBilling.js';
 import registerControlRoutes from '../controls/routes.js';
@@ -70,7 +70,7 @@ export async function createBackend({
   });
   await seedOperatorDataOnce(context);
 
-  const jobs = [...extraJobs, ...(await loadJobs())];
+  const jobs = [...extraJobs, ...ALL_JOBS];
   const app = await buildApp(context);
   app.register(registerControlRoutes, { context, jobs, inbox });
   app.register(registerFakeVendorRoutes, { context });

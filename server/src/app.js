@@ -6,7 +6,7 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { authenticateRequest } from './auth/authenticateRequest.js';
 import { createLogger } from './createLogger.js';
 import { NotFoundError, RateLimitError } from './errors.js';
-import { loadRoutes, loadSockets } from './features.js';
+import { ALL_ROUTES } from './allRoutes.js';
 import { compileValidator } from './http/compileValidator.js';
 import { handleError } from './http/handleError.js';
 import { registerAssets } from './http/registerAssets.js';
@@ -76,7 +76,7 @@ export async function buildApp(dependencies) {
   await attachSocketServer(app, context);
   await registerOpenApi(app);
   await registerAssets(app);
-  for (const plugin of [...(await loadRoutes()), ...(await loadSockets())]) {
+  for (const plugin of ALL_ROUTES) {
     app.register(plugin, { context });
   }
   return app;

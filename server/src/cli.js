@@ -3,7 +3,7 @@ import { runProcess } from './runProcess.js';
 import { systemClock } from './systemClock.js';
 
 await runProcess(async () => {
-  const cli = await buildCli({
+  const cli = buildCli({
     env: process.env,
     loadClock: () => systemClock,
   });

@@ -1,11 +1,11 @@
-import { loadJobs } from './features.js';
+import { ALL_JOBS } from './allJobs.js';
 import { startWorker } from './jobs/startWorker.js';
 import { closeContext, createProductionContext } from './productionContext.js';
 import { runProcess, waitForShutdownSignal } from './runProcess.js';
 
 await runProcess(async () => {
   const context = createProductionContext();
-  const worker = await startWorker(context, await loadJobs());
+  const worker = await startWorker(context, ALL_JOBS);
   context.logger.info('Worker started');
 
   await waitForShutdownSignal();

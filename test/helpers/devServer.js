@@ -29,7 +29,10 @@ export async function startDevServer({
       env,
       readyText: 'API ready',
     });
-  let serverProcess = await startProcess();
+  let serverProcess = await startProcess().catch(async error => {
+    await database.stop();
+    throw error;
+  });
 
   const runCli = (...commandArguments) =>
     runScript(['dev/cli.js', ...commandArguments], env);

@@ -47,7 +47,7 @@ export async function startTestServer({
   /** Resolves to the command's output, or rejects with its refusal. */
   async function runCli(...commandArguments) {
     const lines = [];
-    const cli = await buildCli({
+    const cli = buildCli({
       env,
       loadClock: () => clock,
       print: line => lines.push(line),

@@ -51,5 +51,3 @@ export function getHourStart(instant) {
 export function addMilliseconds(instant, durationMs) {
   return new Date(new Date(instant).getTime() + durationMs);
 }
-
-export const TIME_ZONE = 'Europe/Berlin';

@@ -3,7 +3,7 @@ import { loadConfig } from '../config/loadConfig.js';
 import { createLogger } from '../createLogger.js';
 import { createPool } from '../database/createPool.js';
 import { OperatorError, RequestError } from '../errors.js';
-import { loadCommands } from '../features.js';
+import { ALL_COMMANDS } from '../allCommands.js';
 import { translateKey } from '../i18n/translateKey.js';
 
 function toOperatorError({ code, field, values }) {
@@ -15,7 +15,7 @@ function toOperatorError({ code, field, values }) {
  * Builds the operator's command line. loadClock(pool) gives the clock; print
  * takes result lines and printProgress takes progress lines.
  */
-export async function buildCli({
+export function buildCli({
   env,
   loadClock,
   print = console.log,
@@ -45,7 +45,7 @@ export async function buildCli({
   const program = new Command('npm run cli --').description(
     "Commands for Arnika's operator",
   );
-  for (const addCommands of await loadCommands()) {
+  for (const addCommands of ALL_COMMANDS) {
     addCommands(program, createAction);
   }
   return program;

@@ -1,10 +1,9 @@
 import { OperatorError } from '../errors.js';
-import { loadChecks } from '../features.js';
+import { ALL_CHECKS } from '../allChecks.js';
 
 async function runChecks(context) {
-  const checks = await loadChecks();
   const findings = (
-    await Promise.all(checks.map(runCheck => runCheck(context)))
+    await Promise.all(ALL_CHECKS.map(runCheck => runCheck(context)))
   ).flat();
   findings.forEach(finding => context.print(finding));
   if (findings.length > 0) {
