@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findEmails } from '../../../test/helpers/emails.js';
+import { postIntervals } from '../../../test/helpers/meteringFlows.js';
 import { setUpTestServer } from '../../../test/helpers/testServer.js';
 
 const server = setUpTestServer({ now: '2023-12-01T09:00:00Z' });
@@ -33,6 +34,25 @@ test('confirms a cancellation with its time and the last day of supply', async (
     email.text,
     /Received: 10 Jan 2024, 10:30\nLast day of supply: 31 January 2024/,
   );
+});
+
+test('deletes the consumption that is stored for days after the end', async () => {
+  const customer = await server.signUp({ meterType: 'smart' });
+  await server.setClock('2024-01-10T09:00:00Z');
+  await postIntervals(
+    server,
+    customer,
+    { start: '2024-01-31T22:45:00Z', valuesWh: [100] },
+    { start: '2024-01-31T23:00:00Z', valuesWh: [200] },
+  );
+
+  await postCancellation(customer);
+
+  const days = await server.queryRows(
+    'select date from consumption_days where contract_id = $1',
+    [customer.contract.id],
+  );
+  assert.deepEqual(days, [{ date: '2024-01-31' }]);
 });
 
 test('ends a pending switch at once', async () => {

@@ -1,4 +1,5 @@
 import { getSupplyPeriod, getTermination, toBerlinDate } from '@arnika/domain';
+import { deleteDaysFrom } from '../consumption/queries.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { endMeterAssignments } from '../meters/assignments.js';
 import { enqueueSupplierNotice } from '../switches/supplierNotice.js';
@@ -25,11 +26,9 @@ export async function terminateContract(
     { status, endDate, reason, rejectionNote },
     now,
   );
-  await endMeterAssignments(
-    db,
-    contract.id,
-    getSupplyPeriod(terminatedContract).end,
-  );
+  const { end } = getSupplyPeriod(terminatedContract);
+  await endMeterAssignments(db, contract.id, end);
+  await deleteDaysFrom(db, contract.id, end);
 
   const isBeforeSupply = status === 'ended';
   await enqueueCustomerEmail(db, contract.customerId, {
