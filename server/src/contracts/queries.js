@@ -28,6 +28,18 @@ export function findCurrentContract(db, customerId, now) {
   return queryRow(db, SELECT_CURRENT_CONTRACT_SQL, [customerId, now]);
 }
 
+/** The customer's newest ended contract that has no final invoice yet, or null. */
+export function findEndedUnsettledContract(db, customerId) {
+  return queryRow(
+    db,
+    `select * from contracts
+     where customer_id = $1 and status = 'ended' and coalesce(settled_until, start_date) <= end_date
+     order by contract_number desc
+     limit 1`,
+    [customerId],
+  );
+}
+
 /**
  * Returns the contract and holds its lock until the transaction ends. Whatever
  * changes a contract or the data that it is billed on takes this lock first.
