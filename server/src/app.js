@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import { ALL_ROUTES } from './allRoutes.js';
 import { authenticateRequest } from './auth/authenticateRequest.js';
 import { createLogger } from './createLogger.js';
 import { NotFoundError, RateLimitError } from './errors.js';
-import { ALL_ROUTES } from './allRoutes.js';
+import { addResponseHeaders } from './http/addResponseHeaders.js';
 import { compileValidator } from './http/compileValidator.js';
 import { handleError } from './http/handleError.js';
 import { registerAssets } from './http/registerAssets.js';
 import { registerOpenApi } from './http/registerOpenApi.js';
+import { RequestLogController } from './http/RequestLogController.js';
 import { attachSocketServer } from './realtime/attachSocketServer.js';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -33,6 +34,7 @@ export async function buildApp(dependencies) {
   const context = { ...dependencies, logger };
   const app = Fastify({
     loggerInstance: logger,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
@@ -46,22 +48,10 @@ export async function buildApp(dependencies) {
     throw new NotFoundError();
   });
 
-  await app.register(helmet, {
-    // TLS ends at the proxy, and debug builds of the app use plain HTTP.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  addResponseHeaders(app, clock);
   await app.register(rateLimit, {
     max: config.requestsPerMinute,
     errorResponseBuilder: (request, { ttl }) => new RateLimitError(ttl),
-  });
-
-  app.addHook('onRequest', async (request, reply) => {
-    reply.headers({
-      'cache-control': 'no-store',
-      'x-request-id': request.id,
-      // The app corrects a wrong phone clock by this header.
-      date: clock.now().toUTCString(),
-    });
   });
 
   // preParsing runs after the rate limit and before the body is read.

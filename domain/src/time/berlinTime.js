@@ -1,5 +1,5 @@
 import { berlinZone } from './berlinMoment.js';
-import { addDays, HOUR_MS, MINUTE_MS } from './calendar.js';
+import { addDays, HOUR_MS, MINUTE_MS, toUtcDate } from './calendar.js';
 
 // An instant is a Date, an ISO 8601 string or milliseconds since the epoch.
 
@@ -10,7 +10,7 @@ export const INTERVAL_MS = 15 * MINUTE_MS;
 export function toBerlinDate(instant) {
   const utcMs = new Date(instant).getTime();
   const wallClockMs = utcMs - berlinZone.utcOffset(utcMs) * MINUTE_MS;
-  return new Date(wallClockMs).toISOString().slice(0, 10);
+  return toUtcDate(wallClockMs);
 }
 
 /**
