@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../constants';
 import { usePlatform } from '../platform/PlatformContext';
 import EmptyState from './EmptyState';
+import { useBottomInset } from './useBottomInset';
 
 /**
  * A web view with loading and error states, for a Screen that doesn't scroll.
@@ -12,6 +13,7 @@ import EmptyState from './EmptyState';
 export default function WebPage({ uri, title, onMessage, onRetry }) {
   const { t } = useTranslation();
   const { WebView } = usePlatform();
+  const marginBottom = useBottomInset();
   const [isLoading, setIsLoading] = useState(true);
   const [error, setError] = useState(null);
 
@@ -36,7 +38,7 @@ export default function WebPage({ uri, title, onMessage, onRetry }) {
     );
   }
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { marginBottom }]}>
       <WebView
         uri={uri}
         title={title}
@@ -46,6 +48,7 @@ export default function WebPage({ uri, title, onMessage, onRetry }) {
       />
       {isLoading && (
         <ActivityIndicator
+          accessible
           accessibilityLabel={t('common.loading')}
           size="large"
           color={colors.navy}

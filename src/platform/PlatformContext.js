@@ -25,6 +25,7 @@ import { createContext, useContext } from 'react';
  *   the user cancels.
  * @property {(text: string) => void} copyText
  * @property {React.ComponentType<WebViewProps>} WebView Fills its parent.
+ *   Android's back button goes through its history before it leaves the screen.
  * @property {React.ComponentType<DateTimePickerProps>} DateTimePicker A modal
  *   dialog that is open while mounted: unmount it in onConfirm and onCancel.
  * @property {React.ComponentType<RemoteImageProps>} RemoteImage
@@ -56,7 +57,6 @@ import { createContext, useContext } from 'react';
  * @typedef {object} WebViewProps
  * @property {string} uri An absolute URL.
  * @property {string} title The accessibility label.
- * @property {() => void} [onLoadStart]
  * @property {() => void} [onLoadEnd] Called after success and after failure.
  * @property {(error: { statusCode?: number }) => void} [onError] statusCode is
  *   set if the server answered the page's request with an HTTP error.

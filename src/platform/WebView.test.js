@@ -1,13 +1,28 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { renderComponent } from '../../test/app/helpers/renderComponent';
 import WebView from './WebView';
 
+const mockGoBack = jest.fn();
+
 // The library ships no mock.
-jest.mock('react-native-webview', () => ({
-  WebView: require('react-native').View,
-}));
+jest.mock('react-native-webview', () => {
+  const { useImperativeHandle } = require('react');
+  const { View } = require('react-native');
+  return {
+    WebView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ goBack: mockGoBack }));
+      return <View {...props} />;
+    },
+  };
+});
+
+beforeEach(() => mockGoBack.mockClear());
 
 function renderWebView(props) {
-  render(<WebView uri="https://api.example/store" title="Store" {...props} />);
+  renderComponent(
+    <WebView uri="https://api.example/store" title="Store" {...props} />,
+  );
   return screen.getByLabelText('Store');
 }
 
@@ -43,3 +58,24 @@ it.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
     expect(onError).toHaveBeenCalledWith({});
   },
 );
+
+if (Platform.OS === 'android') {
+  describe("Android's back button", () => {
+    function pressBack(navigationState) {
+      fireEvent(renderWebView(), 'navigationStateChange', navigationState);
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    }
+
+    it('opens the previous page', () => {
+      pressBack({ canGoBack: true });
+
+      expect(mockGoBack).toHaveBeenCalledTimes(1);
+    });
+
+    it('is left to the navigator on the first page', () => {
+      pressBack({ canGoBack: false });
+
+      expect(mockGoBack).not.toHaveBeenCalled();
+    });
+  });
+}

@@ -23,21 +23,12 @@ function getStatusCode(frame) {
   return framePerformance?.getEntriesByType('navigation')[0]?.responseStatus;
 }
 
-export default function WebView({
-  uri,
-  title,
-  onLoadStart,
-  onLoadEnd,
-  onError,
-  onMessage,
-}) {
+export default function WebView({ uri, title, onLoadEnd, onError, onMessage }) {
   const frameRef = useRef(null);
   const handleMessage = useEffectEvent(message => onMessage?.(message));
-  const handleLoadStart = useEffectEvent(() => onLoadStart?.());
 
   useLayoutEffect(() => {
     installBridge(frameRef.current, message => handleMessage(message));
-    handleLoadStart();
   }, [uri]);
 
   function handleLoad() {

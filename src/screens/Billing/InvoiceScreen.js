@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { resolveApiUrl } from '../../api/client';
 import { fetchFileBase64 } from '../../api/files';
-import { fetchInvoice } from '../../api/invoices';
+import { createViewerLink, fetchInvoice } from '../../api/invoices';
 import {
   Figure,
   ResourceView,
   Row,
   Screen,
+  SignedWebPage,
   StatusPill,
 } from '../../components';
 import { useFormat } from '../../i18n/useFormat';
@@ -15,11 +17,15 @@ import { useIsOnline } from '../../stores/connectivity';
 import { useResource } from '../../stores/useResource';
 import { useAsyncAction } from '../../utils/useAsyncAction';
 import { describeInvoiceStatus, getInvoiceTitle } from './invoiceDisplay';
-import InvoicePdf from './InvoicePdf';
 import InvoiceReceipt from './InvoiceReceipt';
 import OverdueActions from './OverdueActions';
 
 const VIEWS = ['pdf', 'details'];
+
+async function createViewerUri(invoiceId) {
+  const { path } = await createViewerLink(invoiceId);
+  return resolveApiUrl(path);
+}
 
 function InvoiceAmount({ invoice }) {
   const { t } = useTranslation();
@@ -77,11 +83,17 @@ export default function InvoiceScreen({ route }) {
       isScrollable={view === 'details'}
       onRefresh={resource.refresh}
       footer={
-        invoice?.status === 'overdue' && <OverdueActions invoice={invoice} />
+        invoice?.status === 'overdue' && (
+          <OverdueActions invoiceId={invoiceId} />
+        )
       }
     >
       {view === 'pdf' ? (
-        <InvoicePdf invoiceId={invoiceId} />
+        <SignedWebPage
+          key={invoiceId}
+          title={t('invoices.pdfLabel')}
+          createUri={() => createViewerUri(invoiceId)}
+        />
       ) : (
         <ResourceView resource={resource} skeletonHeights={[200, 140]}>
           {data => <InvoiceReceipt invoice={data} />}

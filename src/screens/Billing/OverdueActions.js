@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import PayNowButton from '../Payments/PayNowButton';
 
-export default function OverdueActions({ invoice }) {
+export default function OverdueActions({ invoiceId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <>
-      <PayNowButton invoice={invoice} />
+      <PayNowButton invoiceId={invoiceId} />
       <Button
         variant="outlined"
         label={t('payments.overdue.action')}

@@ -17,7 +17,7 @@ export default function OverduePaymentRow({ payment, currentMethod }) {
       status={{ label: t('payments.overdue.status'), tone: 'error' }}
     >
       <PayNowButton
-        invoice={{ id: payment.invoiceId, status: 'overdue' }}
+        invoiceId={payment.invoiceId}
         label={t('payments.overdue.retry', { last4: currentMethod.last4 })}
         variant="outlined"
       />

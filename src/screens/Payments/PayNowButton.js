@@ -7,21 +7,18 @@ import { useAsyncAction } from '../../utils/useAsyncAction';
 import { showPaymentResult } from './showPaymentResult';
 
 /** Retries an overdue invoice with the current payment method. Other props go to Button. */
-export default function PayNowButton({ invoice, ...buttonProps }) {
+export default function PayNowButton({ invoiceId, ...buttonProps }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [payNow, isPaying] = useAsyncAction(async () => {
     try {
-      showPaymentResult([await payInvoice(invoice.id)]);
+      showPaymentResult([await payInvoice(invoiceId)]);
     } finally {
       // A refusal or a timeout can also mean that the invoice has changed.
       await invalidateResources();
     }
   });
 
-  if (invoice.status !== 'overdue') {
-    return null;
-  }
   return (
     <Button
       label={t('payments.payNow')}
