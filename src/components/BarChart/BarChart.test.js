@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { AppText, BarChart } from '..';
 import { renderComponent } from '../../../test/app/helpers/renderComponent';
 import { getAxisTicks } from './getAxisTicks';
+import { getChartLayout } from './getChartLayout';
 
 function ChartScreen({ values, onRender }) {
   onRender?.();
@@ -84,6 +85,23 @@ test('does not mark a blank bar as missing', () => {
   );
 
   expect(screen.queryByTestId('chart-missing-bar')).toBeNull();
+});
+
+test('labels every tick with the same number of decimals', () => {
+  const { ticks } = getChartLayout({
+    width: 300,
+    height: 200,
+    barCount: 1,
+    values: [0.14],
+    formatNumber: (value, digitCount) => value.toFixed(digitCount),
+  });
+
+  expect(ticks.map(tick => tick.label)).toEqual([
+    '0.00',
+    '0.05',
+    '0.10',
+    '0.15',
+  ]);
 });
 
 describe('getAxisTicks', () => {

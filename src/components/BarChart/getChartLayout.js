@@ -12,17 +12,23 @@ export function estimateLabelWidth(text) {
   return text.length * LABEL_FONT_SIZE * 0.62;
 }
 
+function countFractionDigits(value) {
+  return String(value).split('.')[1]?.length ?? 0;
+}
+
 /** The chart's scales, in dp. Each bar stands in the middle of its column. */
 export function getChartLayout({
   width,
   height,
   barCount,
   values,
-  formatTick,
+  formatNumber,
 }) {
-  const ticks = getAxisTicks(values).map(value => ({
+  const tickValues = getAxisTicks(values);
+  const fractionDigitCount = Math.max(...tickValues.map(countFractionDigits));
+  const ticks = tickValues.map(value => ({
     value,
-    label: formatTick(value),
+    label: formatNumber(value, fractionDigitCount),
   }));
   const min = ticks[0].value;
   const max = ticks[ticks.length - 1].value;

@@ -73,7 +73,7 @@ export default function BarChart({
         values: [...bars.map(bar => bar.value), ...referenceValues].filter(
           value => value !== null,
         ),
-        formatTick: value => formatNumber(value, 0, 3),
+        formatNumber,
       }),
     [width, height, bars, referenceValues, formatNumber],
   );
