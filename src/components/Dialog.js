@@ -1,10 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
-/** A question with two answers. Most callers use requestConfirmation instead. */
+/** A question with two answers. Screens open it through requestConfirmation. */
 export default function Dialog({
   isOpen,
   icon = 'help-circle-outline',
@@ -13,12 +14,18 @@ export default function Dialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
-  isBusy = false,
   onConfirm,
   onCancel,
-  children,
 }) {
   const { t } = useTranslation();
+
+  // The keyboard would cover the buttons.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   return (
     <Modal
       visible={isOpen}
@@ -41,19 +48,16 @@ export default function Dialog({
             message={message}
             style={styles.message}
           />
-          {children}
           <View style={styles.buttons}>
             <Button
               variant="outlined"
               label={cancelLabel ?? t('common.cancel')}
-              isDisabled={isBusy}
               onPress={onCancel}
               style={styles.button}
             />
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              isBusy={isBusy}
               onPress={onConfirm}
               style={styles.button}
             />

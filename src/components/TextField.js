@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, fonts, LIMITED_FONT_SCALE, spacing } from '../constants';
 import AppText from './AppText';
@@ -20,6 +21,7 @@ export default function TextField({
   style,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
@@ -37,6 +39,12 @@ export default function TextField({
         accessibilityLabel={label}
         accessibilityHint={error ?? hint}
         cursorColor={colors.navy}
+        // iOS adds this button to number pads, by default with an English label.
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next'
+            ? 'common.continue'
+            : 'common.done',
+        )}
         maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : 2}
         placeholderTextColor={colors.textSecondary}
         onFocus={event => {

@@ -1,16 +1,10 @@
-import { normalizeEmail, validateEmail } from '@arnika/domain';
+import { normalizeEmail } from '@arnika/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { requestLoginCode } from '../../api/auth';
-import {
-  AppText,
-  Button,
-  FormTextField,
-  Row,
-  TextButton,
-} from '../../components';
+import { AppText, Button, EmailField, Row, TextButton } from '../../components';
 import { colors } from '../../constants';
 import { useFormSubmit } from '../../utils/useFormSubmit';
 import LogInCard from './LogInCard';
@@ -33,20 +27,7 @@ export default function EmailStep({ initialEmail, onCodeSent }) {
         title={t('auth.email.title')}
         message={t('auth.email.message')}
       >
-        <FormTextField
-          form={form}
-          name="email"
-          validate={validateEmail}
-          label={t('auth.email.label')}
-          icon="email-outline"
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
-          autoFocus
-          returnKeyType="send"
-          onSubmitEditing={sendCode}
-        />
+        <EmailField form={form} autoFocus onSubmitEditing={sendCode} />
         <Button
           label={t('auth.email.submit')}
           isBusy={isSending}

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveDeposit } from '../../api/deposit';
 import {
-  AppText,
   Banner,
   Button,
+  Caption,
   KeyValueRow,
   Stepper,
 } from '../../components';
@@ -82,9 +82,7 @@ export default function DepositForm({ deposit, forecast }) {
         />
       )}
       {amountEur === deposit.amountEur ? (
-        <AppText variant="caption" color={colors.textSecondary}>
-          {t('deposit.nextDebit', debit)}
-        </AppText>
+        <Caption>{t('deposit.nextDebit', debit)}</Caption>
       ) : (
         <Button
           label={t('deposit.save', debit)}

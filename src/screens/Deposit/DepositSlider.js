@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Row } from '../../components';
+import { Caption, Row } from '../../components';
 import { colors, sizes } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -24,7 +24,7 @@ export default function DepositSlider({ deposit, amountEur, onChange }) {
       </View>
       <Slider
         accessibilityLabel={t('deposit.slider')}
-        aria-valuetext={formatWholeEur(amountEur)}
+        accessibilityValue={{ text: formatWholeEur(amountEur) }}
         minimumValue={minEur}
         maximumValue={maxEur}
         step={1}
@@ -38,12 +38,8 @@ export default function DepositSlider({ deposit, amountEur, onChange }) {
         style={styles.slider}
       />
       <Row isSpread>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {formatWholeEur(minEur)}
-        </AppText>
-        <AppText variant="caption" color={colors.textSecondary}>
-          {formatWholeEur(maxEur)}
-        </AppText>
+        <Caption>{formatWholeEur(minEur)}</Caption>
+        <Caption>{formatWholeEur(maxEur)}</Caption>
       </Row>
     </View>
   );

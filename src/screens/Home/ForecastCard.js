@@ -1,7 +1,7 @@
 import { sumEur } from '@arnika/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, KeyValueRow, SectionCard } from '../../components';
+import { Button, Caption, KeyValueRow, SectionCard } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -32,12 +32,12 @@ export default function ForecastCard({
         value={formatEur(Math.abs(projectedBalanceEur))}
         valueColor={isRefund ? colors.success : colors.text}
       />
-      <AppText variant="caption" color={colors.textSecondary}>
+      <Caption>
         {t(`deposit.basis.${forecast.basis}`, {
           yearlyKwh: forecast.yearlyKwh,
           count: forecast.basisDayCount,
         })}
-      </AppText>
+      </Caption>
       {deposit.nextDebitDate && (
         <Button
           variant="outlined"

@@ -19,6 +19,7 @@ export default function PhotoCard({ picker, error }) {
       {photo ? (
         <>
           <Image
+            accessible
             accessibilityIgnoresInvertColors
             accessibilityLabel={t('readings.photo.label')}
             source={{ uri: photo.uri }}

@@ -51,6 +51,7 @@ export default function ReadingDetails({ reading, onDeleted }) {
       />
       {reading.photoPath && (
         <RemoteImage
+          accessible
           accessibilityLabel={t('readings.photo.label')}
           uri={resolveApiUrl(reading.photoPath)}
           token={getToken()}

@@ -5,10 +5,10 @@ import {
   AppText,
   Button,
   CodeForm,
+  EmailField,
   SectionCard,
   TextButton,
 } from '../../components';
-import EmailField from '../../components/EmailField';
 import { useFormSubmit } from '../../utils/useFormSubmit';
 
 /**

@@ -27,7 +27,12 @@ export default function PeriodPager({
         isDisabled={start <= firstDate}
         onPress={() => onChange(addDays(start, -1))}
       />
-      <AppText isBold align="center" aria-live="polite" style={styles.title}>
+      <AppText
+        isBold
+        align="center"
+        accessibilityLiveRegion="polite"
+        style={styles.title}
+      >
         {formatDate(date, DATE_STYLES[range])}
       </AppText>
       <IconButton

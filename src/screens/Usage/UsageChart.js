@@ -1,8 +1,13 @@
 import { addMilliseconds, HOUR_MS, INTERVAL_MS } from '@arnika/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, BarChart, Row, SegmentedPills } from '../../components';
-import { colors } from '../../constants';
+import {
+  AppText,
+  BarChart,
+  Caption,
+  Row,
+  SegmentedPills,
+} from '../../components';
 import { useFormat } from '../../i18n/useFormat';
 
 const UNITS = ['kwh', 'eur'];
@@ -68,13 +73,9 @@ export default function UsageChart({ usage, unit, onUnitChange }) {
     return (
       <Row>
         <View style={styles.selection}>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {describePeriod(t, resolution, bar)}
-          </AppText>
+          <Caption>{describePeriod(t, resolution, bar)}</Caption>
           <AppText variant="title">{primary}</AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {secondary}
-          </AppText>
+          <Caption>{secondary}</Caption>
         </View>
         <SegmentedPills
           label={t('usage.unit')}

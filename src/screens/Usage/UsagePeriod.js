@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, EmptyState } from '../../components';
-import { colors } from '../../constants';
+import { Caption, EmptyState } from '../../components';
 import UsageChart from './UsageChart';
 
 /** A period's chart with the notes that explain it, or why there is none. */
@@ -34,11 +33,7 @@ export default function UsagePeriod({ usage, contract, ...chartProps }) {
         usage={usage}
         {...chartProps}
       />
-      {notes.length > 0 && (
-        <AppText variant="caption" color={colors.textSecondary}>
-          {notes.join(' ')}
-        </AppText>
-      )}
+      {notes.length > 0 && <Caption>{notes.join(' ')}</Caption>}
     </>
   );
 }
