@@ -21,6 +21,7 @@ import {
   NO_INTERVALS,
   toBerlinDate,
 } from '@arnika/domain';
+import { getReadingContract } from '../contracts/readingContract.js';
 import { listHourlyPrices, listPriceCaps } from '../prices/queries.js';
 import { loadUsageModel } from '../usage/loadUsageModel.js';
 import { getIntervalTotals } from '../usage/queries.js';
@@ -34,6 +35,7 @@ const HOME_WITHOUT_CONTRACT = {
   projectedBalanceEur: null,
   currentPriceCt: null,
   co2SavedKg: null,
+  readingContract: null,
   lastReading: null,
   readingRequest: null,
 };
@@ -60,6 +62,20 @@ function describeDeposit({ contract, today, projection }, forecast) {
     ...getDepositLimits(recommendedEur),
     breakEvenEur: forecast && calculateBreakEvenDepositEur(forecast),
     nextDebitDate: getNextDebitDate(contract, today),
+  };
+}
+
+async function describeReadings(db, currentModel) {
+  const { contract, now } = currentModel;
+  const readingContract = await getReadingContract(db, contract, now);
+  const model =
+    readingContract === contract
+      ? currentModel
+      : await loadUsageModel(db, readingContract, now);
+  return {
+    readingContract,
+    lastReading: model.readings.at(-1) ?? null,
+    readingRequest: getReadingRequest(model),
   };
 }
 
@@ -105,7 +121,6 @@ export async function getHome({ pool, clock }, customer) {
     co2SavedKg: calculateCo2SavedKg(
       measureTotalEnergyWh(model, supplyTotals.energyWh),
     ),
-    lastReading: model.readings.at(-1) ?? null,
-    readingRequest: getReadingRequest(model),
+    ...(await describeReadings(pool, model)),
   };
 }

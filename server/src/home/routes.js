@@ -44,6 +44,14 @@ const homeSchema = z.object({
   projectedBalanceEur: z.number().nullable(),
   currentPriceCt: z.number().nullable(),
   co2SavedKg: z.number().nullable(),
+  readingContract: contractSchema
+    .pick({
+      meterNumber: true,
+      startDate: true,
+      endDate: true,
+      settledUntil: true,
+    })
+    .nullable(),
   lastReading: z
     .object({ valueKwh: z.number(), readAt: z.string() })
     .nullable(),

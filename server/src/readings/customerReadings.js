@@ -1,8 +1,8 @@
 import { isReadingDeletable } from '@arnika/domain';
 import {
-  lockCurrentContract,
-  requireCurrentContract,
-} from '../contracts/currentContract.js';
+  lockReadingContract,
+  requireReadingContract,
+} from '../contracts/readingContract.js';
 import { runTransaction } from '../database/query.js';
 import { ConflictError, NotFoundError } from '../errors.js';
 import { createPage } from '../http/paging.js';
@@ -24,7 +24,7 @@ function describeReading(reading, contract) {
 }
 
 export async function getReadingPage({ pool, clock }, { customerId, cursor }) {
-  const contract = await requireCurrentContract(pool, customerId, clock.now());
+  const contract = await requireReadingContract(pool, customerId, clock.now());
   const rows = await listReadingPageRows(pool, contract.id, cursor);
   return createPage(
     rows.map(row => describeReading(row, contract)),
@@ -38,10 +38,10 @@ export function addCustomerReading(
 ) {
   const now = clock.now();
   return runTransaction(pool, async db => {
-    const contract = await lockCurrentContract(db, customerId, now);
+    const contract = await lockReadingContract(db, customerId, now);
     const storedReading = await findReadingByIdempotencyKey(
       db,
-      contract.id,
+      customerId,
       idempotencyKey,
     );
     if (storedReading) {
@@ -66,7 +66,7 @@ export function deleteCustomerReading(
 ) {
   const now = clock.now();
   return runTransaction(pool, async db => {
-    const contract = await lockCurrentContract(db, customerId, now);
+    const contract = await lockReadingContract(db, customerId, now);
     const reading = await findReading(db, contract.id, readingId);
     if (!reading) {
       throw new NotFoundError();

@@ -43,11 +43,12 @@ export function findReading(db, contractId, readingId) {
   );
 }
 
-export function findReadingByIdempotencyKey(db, contractId, idempotencyKey) {
+export function findReadingByIdempotencyKey(db, customerId, idempotencyKey) {
   return queryRow(
     db,
-    'select * from meter_readings where contract_id = $1 and idempotency_key = $2',
-    [contractId, idempotencyKey],
+    `select meter_readings.* from meter_readings join contracts on contracts.id = contract_id
+     where customer_id = $1 and meter_readings.idempotency_key = $2`,
+    [customerId, idempotencyKey],
   );
 }
 
