@@ -6,6 +6,7 @@ import { ALL_ROUTES } from './allRoutes.js';
 import { authenticateRequest } from './auth/authenticateRequest.js';
 import { createLogger } from './createLogger.js';
 import { NotFoundError, RateLimitError } from './errors.js';
+import { acceptEmptyJsonBodies } from './http/acceptEmptyJsonBodies.js';
 import { addResponseHeaders } from './http/addResponseHeaders.js';
 import { compileValidator } from './http/compileValidator.js';
 import { handleError } from './http/handleError.js';
@@ -41,6 +42,7 @@ export async function buildApp(dependencies) {
     requestTimeout: 60_000,
   });
 
+  acceptEmptyJsonBodies(app);
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

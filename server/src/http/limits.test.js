@@ -36,6 +36,12 @@ test('refuses a body above 64 KiB', async () => {
   assert.equal(body.code, 'PAYLOAD_TOO_LARGE');
 });
 
+test('reads an empty JSON body as an empty object', async () => {
+  const response = await postText('');
+
+  assert.equal((await response.json()).field, 'postcode');
+});
+
 test('refuses malformed JSON', async () => {
   assert.equal((await postText('{"postcode":')).status, 422);
 });
