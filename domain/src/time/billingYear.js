@@ -12,6 +12,12 @@ export function getSupplyPeriod({ startDate, endDate }) {
   return { start: startDate, end: endDate ? addDays(endDate, 1) : OPEN_END };
 }
 
+// BGB §188 (3): a year from 29 February runs through the last day of February.
+function getAnniversary(startDate, yearCount) {
+  const date = addMonths(startDate, 12 * yearCount);
+  return date.slice(5) === startDate.slice(5) ? date : addDays(date, 1);
+}
+
 /**
  * The billing year that contains date: twelve months counted from
  * contract.startDate, cut short by the end of supply. A date outside the
@@ -24,13 +30,13 @@ export function getBillingYear(contract, date) {
     startDate,
   );
   let yearIndex = parseInt(suppliedDate, 10) - parseInt(startDate, 10);
-  if (addMonths(startDate, 12 * yearIndex) > suppliedDate) {
+  if (getAnniversary(startDate, yearIndex) > suppliedDate) {
     yearIndex -= 1;
   }
   return {
-    start: addMonths(startDate, 12 * yearIndex),
+    start: getAnniversary(startDate, yearIndex),
     end: getEarlierDate(
-      addMonths(startDate, 12 * (yearIndex + 1)),
+      getAnniversary(startDate, yearIndex + 1),
       getSupplyPeriod(contract).end,
     ),
   };

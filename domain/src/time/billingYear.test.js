@@ -21,6 +21,15 @@ test('the anniversary starts the second billing year', () => {
   assert.equal(getBillingYear(contract, '2025-03-15').start, '2025-03-15');
 });
 
+test('a year from 29 February includes the next 28 February', () => {
+  const leapDayContract = { startDate: '2024-02-29', endDate: null };
+
+  assert.deepEqual(getBillingYear(leapDayContract, '2025-02-28'), {
+    start: '2024-02-29',
+    end: '2025-03-01',
+  });
+});
+
 test('a date before supply gives the first billing year', () => {
   assert.equal(getBillingYear(contract, '2023-12-01').start, '2024-03-15');
 });
