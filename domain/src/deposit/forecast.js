@@ -4,7 +4,7 @@ import {
   roundMicroCtToEur,
   sumEur,
 } from '../money/money.js';
-import { getDayStart, INTERVAL_MS } from '../time/berlinTime.js';
+import { countPeriodIntervals } from '../time/berlinTime.js';
 import { getBillingYear } from '../time/billingYear.js';
 import { addDays, intersectPeriods } from '../time/calendar.js';
 import {
@@ -36,11 +36,9 @@ function forecastUndeliveredWh(model, billingYear, intervalTotals) {
   if (!days) {
     return 0;
   }
-  const intervalCount =
-    (getDayStart(days.end) - getDayStart(days.start)) / INTERVAL_MS;
   return projectEnergyWh(
     model.projection,
-    intervalCount - intervalTotals.intervalCount,
+    countPeriodIntervals(days) - intervalTotals.intervalCount,
   );
 }
 

@@ -42,6 +42,11 @@ export function countIntervals(date) {
   return (getDayEnd(date) - getDayStart(date)) / INTERVAL_MS;
 }
 
+/** The quarter hours of a period of Berlin days. */
+export function countPeriodIntervals({ start, end }) {
+  return (getDayStart(end) - getDayStart(start)) / INTERVAL_MS;
+}
+
 /** The start of the hour that contains an instant. */
 export function getHourStart(instant) {
   return new Date(Math.floor(new Date(instant) / HOUR_MS) * HOUR_MS);

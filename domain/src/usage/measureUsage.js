@@ -4,7 +4,7 @@ import {
   roundMicroCtToEur,
   sumEur,
 } from '../money/money.js';
-import { countHours, getDayStart, INTERVAL_MS } from '../time/berlinTime.js';
+import { countHours, getDayStart } from '../time/berlinTime.js';
 import { getSupplyPeriod } from '../time/billingYear.js';
 import { addDays, HOUR_MS, intersectPeriods } from '../time/calendar.js';
 import { getRegisterWh, isRegisterEstimated } from './register.js';
@@ -36,18 +36,6 @@ function measureReadingPeriod(model, period) {
       isRegisterEstimated(model, days.start) ||
       isRegisterEstimated(model, days.end),
   };
-}
-
-// Today's intervals are still on their way, so they do not count as missing.
-function countMissingIntervals(model, period, intervalTotals) {
-  const days = intersectPeriods(period, model.intervalPeriod);
-  if (!days || days.start >= model.today) {
-    return 0;
-  }
-  const end = days.end > model.today ? model.today : days.end;
-  const expectedCount =
-    (getDayStart(end) - getDayStart(days.start)) / INTERVAL_MS;
-  return Math.max(0, expectedCount - intervalTotals.intervalCount);
 }
 
 function calculateElapsedBaseFeeEur({ contract, today }, period) {
@@ -92,6 +80,5 @@ export function measureUsage(model, period, intervalTotals) {
     energyCostEur: isCostKnown ? energyCostEur : null,
     costEur: isCostKnown ? costEur : null,
     isEstimated: readingUsage?.isEstimated ?? false,
-    missingIntervalCount: countMissingIntervals(model, period, intervalTotals),
   };
 }

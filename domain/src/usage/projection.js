@@ -5,7 +5,8 @@ export const INTERVALS_PER_DAY = 96;
 export const PROJECTION_DAY_COUNT = 365;
 export const INTERVALS_PER_YEAR = PROJECTION_DAY_COUNT * INTERVALS_PER_DAY;
 
-const MIN_INTERVAL_COUNT = 7 * INTERVALS_PER_DAY;
+// Seven days, one of which may have 23 hours.
+const MIN_INTERVAL_COUNT = 7 * INTERVALS_PER_DAY - 4;
 
 /**
  * The expected rate of consumption, kept as a ratio so that it stays exact.

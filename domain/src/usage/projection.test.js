@@ -46,7 +46,7 @@ test('comes from intervals once there are seven days of them', () => {
 
 test('ignores fewer than seven days of intervals', () => {
   assert.equal(
-    getYearlyKwh({ recentIntervals: { intervalCount: 671, energyWh: 35_000 } }),
+    getYearlyKwh({ recentIntervals: { intervalCount: 667, energyWh: 35_000 } }),
     3650,
   );
 });

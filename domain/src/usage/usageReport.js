@@ -1,9 +1,11 @@
 import { getMonthDepositEur } from '../deposit/depositHistory.js';
 import { roundToCent, sumEur } from '../money/money.js';
-import { getDayStart } from '../time/berlinTime.js';
+import { countPeriodIntervals, getDayStart } from '../time/berlinTime.js';
 import {
   countDaysInMonth,
   getCalendarPeriod,
+  getEarlierDate,
+  intersectPeriods,
   listDates,
   splitByMonth,
 } from '../time/calendar.js';
@@ -30,12 +32,28 @@ function getDailyDepositEur(contract, deposits, date) {
     : roundToCent(depositEur / countDaysInMonth(date));
 }
 
-function measurePeriod({ model, intervalTotalsByDate }, period) {
-  return measureUsage(
-    model,
-    period,
-    sumIntervalTotals(intervalTotalsByDate, period),
+// Today's intervals are still on their way, so they do not count as missing.
+function countMissingIntervals({ model, intervalTotalsByDate }, period) {
+  const pastPeriod = {
+    ...period,
+    end: getEarlierDate(period.end, model.today),
+  };
+  const days = intersectPeriods(pastPeriod, model.intervalPeriod);
+  if (!days) {
+    return 0;
+  }
+  return (
+    countPeriodIntervals(days) -
+    sumIntervalTotals(intervalTotalsByDate, days).intervalCount
   );
+}
+
+function measurePeriod(input, period) {
+  const intervalTotals = sumIntervalTotals(input.intervalTotalsByDate, period);
+  return {
+    ...measureUsage(input.model, period, intervalTotals),
+    missingIntervalCount: countMissingIntervals(input, period),
+  };
 }
 
 function splitYear(input, year) {
@@ -96,7 +114,7 @@ function splitDay(input, day) {
  * @param {string} request.date
  * @param {object[]} request.deposits The deposit history.
  * @param {object[]} request.intervalTotalsByDate IntervalTotals with a `date`,
- *   per day or, for a year, per month.
+ *   per day or, for a year, per month, with a new entry from today on.
  * @param {{ valuesWh: Array, pricesMilliCt: Array }} [request.consumptionDay]
  *   For a smart meter's day.
  */

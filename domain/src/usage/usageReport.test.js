@@ -176,6 +176,20 @@ describe('a smart meter', () => {
     assert.equal(buckets[1].missingIntervalCount, 2);
   });
 
+  test("does not let today's intervals hide missing ones", () => {
+    const today = { ...day, date: '2025-01-03', intervalCount: 40 };
+    const options = {
+      contract,
+      now: '2025-01-03T10:00:00Z',
+      intervalTotalsByDate: [day, today],
+    };
+
+    assert.equal(
+      createReport('month', '2025-01-01', options).missingIntervalCount,
+      98,
+    );
+  });
+
   test('shows the cost as unknown while a price is missing', () => {
     const intervalTotalsByDate = [{ ...day, unpricedWh: 9000, costMicroCt: 0 }];
 

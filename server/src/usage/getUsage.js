@@ -22,7 +22,9 @@ export async function getUsage(
     await Promise.all([
       loadUsageModel(pool, contract, now),
       listDeposits(pool, contract.id),
-      isSmartMeter ? listIntervalTotals(pool, contract.id, period, unit) : [],
+      isSmartMeter
+        ? listIntervalTotals(pool, contract.id, period, unit, toBerlinDate(now))
+        : [],
       isSmartMeter && range === 'day'
         ? listPricedDays(pool, contract.id, period)
         : [],

@@ -16,14 +16,23 @@ export function getIntervalTotals(db, contractId, { start, end }) {
   );
 }
 
-/** The IntervalTotals of each 'day' or 'month' of a period, with its first `date`. */
-export function listIntervalTotals(db, contractId, { start, end }, unit) {
+/**
+ * The IntervalTotals of each 'day' or 'month' of a period, with its first
+ * `date`. The month that contains splitDate gets a second row from that date on.
+ */
+export function listIntervalTotals(
+  db,
+  contractId,
+  { start, end },
+  unit,
+  splitDate = end,
+) {
   return queryRows(
     db,
     `select min(date) as date, ${INTERVAL_TOTALS_SQL} from consumption_days
      where contract_id = $1 and date >= $2 and date < $3
-     group by date_trunc($4, date::timestamp)`,
-    [contractId, start, end, unit],
+     group by date_trunc($4, date::timestamp), date >= $5`,
+    [contractId, start, end, unit, splitDate],
   );
 }
 
