@@ -53,6 +53,9 @@ function calculateElapsedBaseFeeEur({ contract, today }, period) {
 
 /** The Wh consumed so far since the start of supply, given the delivered Wh. */
 export function measureTotalEnergyWh(model, deliveredWh) {
+  if (model.contract.status === 'pending_switch') {
+    return 0;
+  }
   const readingUsage = measureReadingPeriod(model, model.readingPeriod);
   return (readingUsage?.energyWh ?? 0) + deliveredWh;
 }

@@ -1,7 +1,7 @@
 import {
+  addMilliseconds,
   calculateBreakEvenDepositEur,
   calculateCo2SavedKg,
-  calculateCustomerPriceCt,
   calculateProjectedBalanceEur,
   calculateRecommendedDepositEur,
   createForecast,
@@ -14,7 +14,6 @@ import {
   getReadingRequest,
   getSupplyPeriod,
   hasUnsettledSupply,
-  addMilliseconds,
   HOUR_MS,
   measureTotalEnergyWh,
   measureUsage,
@@ -22,7 +21,7 @@ import {
   toBerlinDate,
 } from '@arnika/domain';
 import { getReadingContract } from '../contracts/readingContract.js';
-import { listHourlyPrices, listPriceCaps } from '../prices/queries.js';
+import { listCustomerPrices } from '../prices/customerPrices.js';
 import { loadUsageModel } from '../usage/loadUsageModel.js';
 import { getIntervalTotals } from '../usage/queries.js';
 import { findContractWithHistory } from './queries.js';
@@ -45,13 +44,13 @@ async function loadCurrentPriceCt(db, contract, now) {
     return null;
   }
   const hourStart = getHourStart(now);
-  const [[hourlyPrice], priceCaps] = await Promise.all([
-    listHourlyPrices(db, hourStart, addMilliseconds(hourStart, HOUR_MS)),
-    listPriceCaps(db, contract.id),
-  ]);
-  return hourlyPrice
-    ? calculateCustomerPriceCt({ contract, priceCaps }, hourlyPrice)
-    : null;
+  const [hourlyPrice] = await listCustomerPrices(
+    db,
+    contract,
+    hourStart,
+    addMilliseconds(hourStart, HOUR_MS),
+  );
+  return hourlyPrice?.priceCt ?? null;
 }
 
 function describeDeposit({ contract, today, projection }, forecast) {

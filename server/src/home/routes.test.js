@@ -68,3 +68,11 @@ test('counts 380 g of CO₂ for each kWh since the start of supply', async () =>
 
   assert.equal(co2SavedKg, 186.96);
 });
+
+test('counts no CO₂ while the switch is unconfirmed past its start date', async () => {
+  const customer = await server.signUp({ isConfirmed: false });
+
+  await server.setClock('2024-01-10T09:00:00Z');
+
+  assert.equal((await getHome(customer)).co2SavedKg, 0);
+});
