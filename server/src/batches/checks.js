@@ -6,12 +6,12 @@ import {
   describeUnwrittenBatch,
   EXPORT_COMMANDS,
 } from './describeBatch.js';
-import { listUnwrittenBatches } from './queries.js';
+import { IS_EXPORTABLE_SQL, listUnwrittenBatches } from './queries.js';
 
 // Long enough for a statement to arrive after the four closing days of Easter.
 const STATEMENT_TIMEOUT_DAYS = 5;
 
-// A batch that was booked in parts looks short for good, so that finding expires.
+// booked_eur of a batch that was booked in parts stays below total_eur, so that finding expires.
 const SHORTFALL_REPORT_DAYS = 30;
 
 async function checkUnexportedPayments(db) {
@@ -20,8 +20,7 @@ async function checkUnexportedPayments(db) {
     `select case method when 'sepa' then 'debit' else 'refund' end as kind,
        count(*) as payment_count, abs(sum(amount_eur)) as total_eur, min(date) as oldest_date
      from payments
-     where status = 'pending' and method <> 'card'
-       and batch_id is null and payment_method_id is not null
+     where ${IS_EXPORTABLE_SQL}
      group by method order by method`,
   );
   return groups.map(

@@ -1,6 +1,13 @@
 import { executeStatement, queryRow, queryRows } from '../database/query.js';
+import { IS_WITHHELD_REFUND_SQL } from '../refunds/queries.js';
 
 const METHODS_BY_KIND = { debit: 'sepa', refund: 'transfer' };
+
+/** For a query with a `payments` row: whether the next export of its kind contains it. */
+export const IS_EXPORTABLE_SQL = `(
+  status = 'pending' and method <> 'card' and batch_id is null
+  and payment_method_id is not null and not ${IS_WITHHELD_REFUND_SQL}
+)`;
 
 /** Makes exports and imports of bank files run one after another. */
 export function lockBankFiles(db) {
@@ -24,8 +31,7 @@ export function insertBatch(db, { id, kind, executionDate }, now) {
     db,
     `with exported as (
        update payments set batch_id = $1
-       where status = 'pending' and method = $5
-         and batch_id is null and payment_method_id is not null
+       where method = $5 and ${IS_EXPORTABLE_SQL}
        returning amount_eur
      )
      insert into payment_batches (id, kind, execution_date, created_at, payment_count, total_eur)

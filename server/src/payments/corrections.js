@@ -2,7 +2,7 @@ import { FAILURE_CODE, toBerlinDate } from '@arnika/domain';
 import { lockCustomer } from '../customers/queries.js';
 import { queryRow, runTransaction } from '../database/query.js';
 import { OperatorError } from '../errors.js';
-import { findRefundWithoutAccount } from '../refunds/queries.js';
+import { lockPendingRefund } from '../refunds/queries.js';
 import { markPaymentsFailed, markPaymentsSucceeded } from './paymentResults.js';
 import { findInvoiceByNumber, insertPayment } from './queries.js';
 
@@ -19,7 +19,7 @@ async function requireInvoice(db, invoiceNumber) {
 
 /**
  * Records a transfer of an invoice's total that was made by hand: from the
- * customer, or to one who gave no IBAN in the app. Returns the invoice.
+ * customer, or in place of an unexported refund. Returns the invoice.
  */
 export function recordTransfer({ pool, clock }, invoiceNumber) {
   return runTransaction(pool, async db => {
@@ -29,7 +29,7 @@ export function recordTransfer({ pool, clock }, invoiceNumber) {
     }
     await lockCustomer(db, invoice.customerId);
     const payment =
-      (await findRefundWithoutAccount(db, invoice.id)) ??
+      (await lockPendingRefund(db, invoice.id)) ??
       (await insertPayment(db, {
         invoiceId: invoice.id,
         method: 'transfer',

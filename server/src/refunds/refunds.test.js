@@ -23,6 +23,14 @@ function signUpWithRefund(paymentMethod = SEPA_DETAILS) {
   return server.signUpWithInvoice({ totalEur: -42.5, paymentMethod });
 }
 
+/** A customer with an overdue `invoice`, a `refundInvoice` and an IBAN for it. */
+async function signUpWithWithheldRefund() {
+  const customer = await server.signUpWithFailedCard();
+  const refundInvoice = await server.addInvoice(customer, -42.5);
+  await customer.put('/refund-account', ACCOUNT);
+  return { ...customer, refundInvoice };
+}
+
 async function exportRefunds() {
   return parse((await server.exportText('refunds')) ?? '', { columns: true });
 }
@@ -119,6 +127,49 @@ test('reports a refund that has waited for its IBAN for over two weeks', async (
   const [finding] = await checkPayments(server.context);
 
   assert.match(finding, new RegExp(`^Refunds that wait.*${invoice.number}`));
+});
+
+test('withholds a refund while an invoice is overdue', async () => {
+  await signUpWithWithheldRefund();
+
+  assert.deepEqual(await exportRefunds(), []);
+});
+
+test('withholds a refund until the bank has booked the retried debit', async () => {
+  const customer = await signUpWithWithheldRefund();
+
+  await customer.put('/payment-method', SEPA_DETAILS);
+
+  assert.deepEqual(await exportRefunds(), []);
+});
+
+test('exports a withheld refund once the overdue invoice is paid', async () => {
+  const customer = await signUpWithWithheldRefund();
+
+  await customer.post(`/invoices/${customer.invoice.id}/payment`);
+
+  assert.deepEqual(await exportIbans(), ['DE02100500000054540402']);
+});
+
+test('reports a refund that has been withheld for over a week', async () => {
+  const { refundInvoice } = await signUpWithWithheldRefund();
+  server.context.clock.set('2023-12-09T09:00:00Z');
+
+  const [finding] = await checkPayments(server.context);
+
+  assert.match(
+    finding,
+    new RegExp(`^Refunds withheld.*${refundInvoice.number}`),
+  );
+});
+
+test('exports no refund that the operator has set off', async () => {
+  const { invoice, refundInvoice } = await signUpWithWithheldRefund();
+
+  await server.runCli('payments', 'mark-paid', refundInvoice.number);
+  await server.runCli('payments', 'mark-paid', invoice.number);
+
+  assert.deepEqual(await exportRefunds(), []);
 });
 
 test("refunds to a card customer's IBAN", async () => {
