@@ -84,6 +84,12 @@ export function findLatestScheduleChange(entries, now) {
   return pastChanges.at(-1) ?? null;
 }
 
+/** The schedule's latest change up to now if it is later than handledUntil, or null. */
+export function findPendingScheduleChange(entries, handledUntil, now) {
+  const change = findLatestScheduleChange(entries, now);
+  return change?.startsAt > handledUntil ? change : null;
+}
+
 /** The schedule's first `{ startsAt, mode, targetC }` after now, or null. */
 export function findNextScheduleChange(entries, now) {
   const today = toBerlinDate(now);

@@ -1,4 +1,5 @@
 import {
+  findPendingScheduleChange,
   getNextHvacSyncAt,
   validateSchedule,
   validateTargetC,
@@ -10,7 +11,11 @@ import { getDeviceView } from '../devices/deviceViews.js';
 import { advanceSyncTimes, lockDevice } from '../devices/queries.js';
 import { explainProviderError } from '../deviceVendors/callProvider.js';
 import { NotFoundError, throwIfInvalid } from '../errors.js';
-import { markScheduleHandled, replaceScheduleEntries } from './queries.js';
+import {
+  listScheduleEntries,
+  markScheduleHandled,
+  replaceScheduleEntries,
+} from './queries.js';
 import { sendClimateCommand } from './syncHvacUnit.js';
 
 /** Sets a unit's mode, its targetC or both. Throws a 409 that says why if it does not obey. */
@@ -37,20 +42,32 @@ export async function getSchedule(context, deviceKey) {
   return schedule;
 }
 
+async function replaceSchedule(db, deviceId, entries, now) {
+  const device = await lockDevice(db, deviceId);
+  if (!device) {
+    throw new NotFoundError();
+  }
+  const pendingChange = findPendingScheduleChange(
+    await listScheduleEntries(db, deviceId),
+    device.scheduleHandledUntil,
+    now,
+  );
+  // A unit that has missed an entry still gets the new schedule's latest one.
+  if (!pendingChange) {
+    await markScheduleHandled(db, deviceId, now);
+  }
+  await replaceScheduleEntries(db, deviceId, entries);
+  const nextSyncAt = getNextHvacSyncAt(entries, device, now);
+  await advanceSyncTimes(db, [{ deviceId, nextSyncAt }]);
+  await publishDeviceChanges(db, [device.customerId]);
+}
+
 /** Replaces a unit's schedule, which takes effect with its next entry. */
 export async function saveSchedule(context, deviceKey, entries) {
   const { device } = await authorizeDeviceControl(context, deviceKey, 'hvac');
   throwIfInvalid(validateSchedule(entries));
-  const now = context.clock.now();
-  await runTransaction(context.pool, async db => {
-    if (!(await lockDevice(db, device.id))) {
-      throw new NotFoundError();
-    }
-    await replaceScheduleEntries(db, device.id, entries);
-    await markScheduleHandled(db, device.id, now);
-    const nextSyncAt = getNextHvacSyncAt(entries, device, now);
-    await advanceSyncTimes(db, [{ deviceId: device.id, nextSyncAt }]);
-    await publishDeviceChanges(db, [device.customerId]);
-  });
+  await runTransaction(context.pool, db =>
+    replaceSchedule(db, device.id, entries, context.clock.now()),
+  );
   return getSchedule(context, deviceKey);
 }

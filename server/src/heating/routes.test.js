@@ -148,3 +148,14 @@ test('applies a missed entry when the unit is back online', async () => {
 
   assert.equal((await heatPump.fetchDevice()).state.targetC, 18.5);
 });
+
+test('applies a missed entry although the schedule was saved while the unit was offline', async () => {
+  const { customer, heatPump } = await setUpSchedule();
+  await heatPump.simulateChange({ online: false });
+  await runDeviceSyncsUntil(server, '2023-12-01T10:00:00Z');
+  await customer.put(`${heatPump.path}/schedule`, { entries: ENTRIES });
+
+  await heatPump.simulateChange({ online: true });
+
+  assert.equal((await heatPump.fetchDevice()).state.targetC, 18.5);
+});

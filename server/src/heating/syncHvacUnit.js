@@ -1,5 +1,5 @@
 import {
-  findLatestScheduleChange,
+  findPendingScheduleChange,
   getNextHvacSyncAt,
   getRetrySyncAt,
 } from '@arnika/domain';
@@ -22,14 +22,14 @@ function recordReport({ pool, clock }, deviceId, report) {
     const now = clock.now();
     const device = applyReport(previousDevice, report, now);
     const entries = await listScheduleEntries(db, deviceId);
-    const change = findLatestScheduleChange(entries, now);
-    const isPending =
-      device.online && change?.startsAt > device.scheduleHandledUntil;
-    const nextSyncAt = isPending
+    const pendingChange = device.online
+      ? findPendingScheduleChange(entries, device.scheduleHandledUntil, now)
+      : null;
+    const nextSyncAt = pendingChange
       ? getRetrySyncAt(now)
       : getNextHvacSyncAt(entries, device, now);
     await saveReportedDevice(db, previousDevice, { ...device, nextSyncAt });
-    return isPending ? change : null;
+    return pendingChange;
   });
 }
 
