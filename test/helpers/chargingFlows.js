@@ -14,6 +14,9 @@ export const NIGHT_PRICES_EUR_MWH = [
   150, 150, 130, 100, 80, 70, 60, 50, 42, 40, 44, 65, 100, 140, 150, 150,
 ];
 
+/** From EVENING on. The cheapest hours end at MORNING, so the plan has no time to spare. */
+export const FALLING_PRICES_EUR_MWH = [...Array(10).fill(90), 30, 20, 10];
+
 /** Imports a night's prices, and plans a new customer's car from 40% to 80%. */
 export async function setUpChargePlan(
   server,

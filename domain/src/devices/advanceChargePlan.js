@@ -1,63 +1,31 @@
 import { HOUR_MS } from '../time/calendar.js';
 import { BATTERY_TOLERANCE_PCT } from './battery.js';
-import {
-  findFailureReason,
-  getToleranceMs,
-  measurePower,
-  measureStalledMs,
-} from './chargeMonitoring.js';
-import { EMPTY_CHARGE_PROGRESS, replanSlots } from './chargePlan.js';
+import { findFailureReason, measureStalledMs } from './chargeFailures.js';
+import { EMPTY_CHARGE_PROGRESS } from './chargePlan.js';
 import {
   closeChargeSession,
   openChargeSession,
   recordChargedEnergy,
 } from './chargeSession.js';
 import { getNextReadyBy } from './chargeSettings.js';
-import { getMissingDurationMs, isChargingDue } from './chargingCommand.js';
-import {
-  listRemainingSlots,
-  splitIntoSlots,
-  sumSlotDurationsMs,
-} from './chargingSlots.js';
+import { isChargingDue } from './chargingCommand.js';
+import { measurePower } from './chargingPower.js';
+import { replanSlots, updateSlots } from './planSlots.js';
 
 // A charged car that leaves this shortly before readyBy has left for the day.
 const DEPARTURE_WINDOW_MS = 4 * HOUR_MS;
 
-function isTargetMet({ status, targetPct, readyBy }, { car, now }) {
-  if (status !== 'done') {
+/** A plan stays done while a parked car loses a little charge, and after it has left for the day. */
+function isTargetMet(plan, { previousCar, car, now }) {
+  const { status, isImmediate, targetPct, readyBy } = plan;
+  const isChargeRequested =
+    car.pluggedIn && (isImmediate || !previousCar.pluggedIn);
+  if (status !== 'done' || isChargeRequested) {
     return car.batteryPct >= targetPct;
   }
   const hasDeparted =
     !car.pluggedIn && now < readyBy && readyBy - now <= DEPARTURE_WINDOW_MS;
   return hasDeparted || car.batteryPct >= targetPct - BATTERY_TOLERANCE_PCT;
-}
-
-/** Keeps the slots while they fit the car, so that the plan does not shift with every report. */
-function updateSlots(plan, observation) {
-  const { previousCar, car, now, hourlyPrices } = observation;
-  const slots = listRemainingSlots(plan.slots, now);
-  const missingMs = getMissingDurationMs(plan, car);
-  const toleranceMs = getToleranceMs(plan, car);
-  const deviationMs = Math.abs(missingMs - sumSlotDurationsMs(slots));
-  if (
-    plan.needsReplan ||
-    car.pluggedIn !== previousCar.pluggedIn ||
-    deviationMs > toleranceMs
-  ) {
-    const replanned = replanSlots(plan, observation);
-    // A car that charges with no time to spare can seem late through rounding alone.
-    const isStillOnTime =
-      plan.hasEnoughTime &&
-      plan.slots.length > 0 &&
-      missingMs - toleranceMs <= plan.readyBy - now;
-    return isStillOnTime ? { ...replanned, hasEnoughTime: true } : replanned;
-  }
-  // A shortfall within the tolerance is charged right after the last slot.
-  return {
-    ...plan,
-    slots:
-      slots.length > 0 ? slots : splitIntoSlots(now, missingMs, hourlyPrices),
-  };
 }
 
 /** Moves a past readyBy to its next day, unless the car is still catching up. */
@@ -78,12 +46,14 @@ function getStatus(plan, { car, now }) {
   if (plan.failureReason) {
     return 'failed';
   }
-  return isChargingDue(plan, car, now) ? 'charging' : 'planned';
+  const isCharging = car.online
+    ? isChargingDue(plan, car, now)
+    : car.isCharging;
+  return isCharging ? 'charging' : 'planned';
 }
 
 function continuePlan(previousPlan, observation) {
   const measuredPlan = {
-    ...previousPlan,
     ...measurePower(previousPlan, observation),
     stalledMs: measureStalledMs(previousPlan, observation),
     isImmediate: previousPlan.isImmediate && observation.car.pluggedIn,

@@ -1,12 +1,4 @@
 import { formatDate } from '../text/format.js';
-import { getMissingEnergyKwh } from './battery.js';
-import { compareChargingCosts } from './chargingSaving.js';
-import {
-  calculateChargingCostCt,
-  splitIntoSlots,
-  sumSlotDurationsMs,
-} from './chargingSlots.js';
-import { planCharging } from './planCharging.js';
 
 /**
  * @typedef {object} ChargePlan
@@ -22,14 +14,15 @@ import { planCharging } from './planCharging.js';
  * @property {boolean} hasEnoughTime
  * @property {boolean} needsReplan The next step chooses the slots afresh.
  * @property {number} stalledMs Slot time that has passed since the battery last rose.
- * @property {number|null} measuredPowerKw Set while the car charges slower than it reports.
+ * @property {number|null} measuredPowerKw Set once the battery has risen at
+ *   another power than the car reports. It carries over to the next day.
  * @property {{ startMs: number, startPct: number }|null} measurement The start
  *   of the uninterrupted charging from which the power is measured.
  * @property {import('./chargeSession.js').ChargeSession|null} session
  * @property {Date} updatedAt
  */
 
-/** The fields of a ChargePlan that has nothing planned or measured. */
+/** The fields of a ChargePlan that are reset for each charge. */
 export const EMPTY_CHARGE_PROGRESS = {
   isImmediate: false,
   status: 'planned',
@@ -39,7 +32,6 @@ export const EMPTY_CHARGE_PROGRESS = {
   hasEnoughTime: true,
   needsReplan: true,
   stalledMs: 0,
-  measuredPowerKw: null,
   measurement: null,
 };
 
@@ -50,6 +42,7 @@ export function applyChargeSettings(plan, { readyBy, targetPct }) {
     readyBy,
     readyTime: formatDate(readyBy, 'en', 'time'),
     targetPct,
+    measuredPowerKw: null,
     session: plan?.session?.energyKwh > 0 ? plan.session : null,
   };
 }
@@ -57,45 +50,4 @@ export function applyChargeSettings(plan, { readyBy, targetPct }) {
 /** A ChargePlan, or null, with "Charge now" switched on or off, for advanceChargePlan. */
 export function applyChargeOverride(plan, isImmediate) {
   return plan && { ...plan, isImmediate, needsReplan: true };
-}
-
-/** Chooses a ChargePlan's slots from the car's battery level and the prices. */
-export function replanSlots(plan, { car, now, hourlyPrices }) {
-  const cheapest = planCharging({
-    now,
-    readyBy: plan.readyBy,
-    energyKwh: getMissingEnergyKwh(car, plan.targetPct),
-    powerKw: plan.measuredPowerKw ?? car.powerKw,
-    hourlyPrices,
-  });
-  const replanned = {
-    ...plan,
-    ...cheapest,
-    needsReplan: false,
-    updatedAt: now,
-  };
-  if (!plan.isImmediate) {
-    return replanned;
-  }
-  const durationMs = sumSlotDurationsMs(cheapest.slots);
-  return {
-    ...replanned,
-    slots: splitIntoSlots(now, durationMs, hourlyPrices),
-    isProvisional: false,
-  };
-}
-
-/** The energy and cost of a ChargePlan's slots, and the saving against charging at once. */
-export function summarizeChargePlan(plan, car, hourlyPrices) {
-  const { slots, targetPct, updatedAt } = plan;
-  const energyKwh = slots.length > 0 ? getMissingEnergyKwh(car, targetPct) : 0;
-  const durationMs = sumSlotDurationsMs(slots);
-  const immediateSlots = splitIntoSlots(updatedAt, durationMs, hourlyPrices);
-  return {
-    energyKwh,
-    ...compareChargingCosts(
-      calculateChargingCostCt(slots, energyKwh),
-      calculateChargingCostCt(immediateSlots, energyKwh),
-    ),
-  };
 }

@@ -1,10 +1,9 @@
 import { toBatteryEnergyKwh } from './battery.js';
-import { compareChargingCosts } from './chargingSaving.js';
 import {
   calculateChargingCostCt,
-  getChargingDurationMs,
-  splitIntoSlots,
-} from './chargingSlots.js';
+  compareChargingCosts,
+} from './chargingCosts.js';
+import { getChargingDurationMs, splitIntoSlots } from './chargingSlots.js';
 
 /**
  * What a car has charged since it was plugged in below its target.
@@ -66,7 +65,7 @@ export function closeChargeSession(session, { car, hourlyPrices }) {
   if (session.energyKwh === 0) {
     return null;
   }
-  const { openedAtMs, startPct, endPct, energyKwh, costCt } = session;
+  const { openedAtMs, startPct, endPct, energyKwh } = session;
   const durationMs = getChargingDurationMs(energyKwh, car.powerKw);
   const immediateSlots = splitIntoSlots(openedAtMs, durationMs, hourlyPrices);
   return {
@@ -74,10 +73,6 @@ export function closeChargeSession(session, { car, hourlyPrices }) {
     endedAt: new Date(session.endedAtMs),
     startPct,
     endPct,
-    energyKwh,
-    ...compareChargingCosts(
-      costCt,
-      calculateChargingCostCt(immediateSlots, energyKwh),
-    ),
+    ...compareChargingCosts(session, immediateSlots),
   };
 }

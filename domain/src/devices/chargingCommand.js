@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '../time/calendar.js';
-import { getMissingEnergyKwh } from './battery.js';
-import { getChargingDurationMs } from './chargingSlots.js';
+import { getMissingDurationMs } from './chargingPower.js';
 
 // A shorter pause saves nothing and wears the charger's contactor.
 const MIN_PAUSE_MS = 5 * MINUTE_MS;
@@ -8,14 +7,6 @@ const MIN_PAUSE_MS = 5 * MINUTE_MS;
 /** The start of the minute that contains an instant. The worker and cars' timers work in minutes. */
 export function getMinuteStart(instant) {
   return new Date(Math.floor(instant / MINUTE_MS) * MINUTE_MS);
-}
-
-/** How long the car needs to reach the plan's target. */
-export function getMissingDurationMs(plan, car) {
-  return getChargingDurationMs(
-    getMissingEnergyKwh(car, plan.targetPct),
-    plan.measuredPowerKw ?? car.powerKw,
-  );
 }
 
 function getLatestStart(plan, car) {

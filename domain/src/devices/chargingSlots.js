@@ -49,18 +49,3 @@ export function listRemainingSlots(slots, now) {
     .filter(slot => slot.end > now)
     .map(slot => (slot.start < now ? { ...slot, start: now } : slot));
 }
-
-/**
- * The unrounded cost of energyKwh drawn at a constant power during slots, or
- * null if a slot has no price.
- */
-export function calculateChargingCostCt(slots, energyKwh) {
-  if (slots.some(slot => slot.priceCt === null)) {
-    return null;
-  }
-  const kwhPerMs = energyKwh / sumSlotDurationsMs(slots);
-  return slots.reduce(
-    (sum, { start, end, priceCt }) => sum + (end - start) * kwhPerMs * priceCt,
-    0,
-  );
-}

@@ -3,6 +3,7 @@ import { afterEach, test } from 'node:test';
 import {
   clearChargingData,
   EVENING,
+  FALLING_PRICES_EUR_MWH,
   MORNING,
   setUpChargePlan,
 } from '../../../test/helpers/chargingFlows.js';
@@ -91,6 +92,18 @@ test('does not fail for an hour that the worker missed', async () => {
   const { car } = await setUpChargePlan(server);
 
   await server.setClock('2023-12-02T02:00:00Z');
+
+  assert.equal((await car.fetchDevice()).plan.status, 'charging');
+});
+
+test('does not fail for a charging car that is offline for a quarter of an hour', async () => {
+  const { car } = await setUpChargePlan(server, {
+    pricesEurMwh: FALLING_PRICES_EUR_MWH,
+  });
+  await server.setClock('2023-12-02T04:30:00Z');
+
+  await car.simulateChange({ online: false });
+  await runDeviceSyncsUntil(server, '2023-12-02T04:45:00Z');
 
   assert.equal((await car.fetchDevice()).plan.status, 'charging');
 });

@@ -1,11 +1,12 @@
 import {
   addMilliseconds,
+  calculateCustomerPriceCt,
   DAY_MS,
   getHourStart,
   MAX_READY_BY_LEAD_DAY_COUNT,
   splitIntoSlots,
 } from '@arnika/domain';
-import { listCustomerPrices } from '../prices/customerPrices.js';
+import { listHourlyPrices, listPriceCaps } from '../prices/queries.js';
 
 const MAX_SESSION_AGE_MS = (MAX_READY_BY_LEAD_DAY_COUNT + 1) * DAY_MS;
 
@@ -13,7 +14,7 @@ const MAX_SESSION_AGE_MS = (MAX_READY_BY_LEAD_DAY_COUNT + 1) * DAY_MS;
 const LOOKAHEAD_MS = 2 * DAY_MS;
 
 /** The `{ start, end }` instants between which a plan needs prices. */
-function getPriceRange({ session, readyBy }, now) {
+export function getPriceRange({ session, readyBy }, now) {
   const earliestMs = Math.min(session?.openedAtMs ?? now, now);
   return {
     start: getHourStart(Math.max(earliestMs, now - MAX_SESSION_AGE_MS)),
@@ -21,23 +22,24 @@ function getPriceRange({ session, readyBy }, now) {
   };
 }
 
-/** Adds the unpublished hours of a range for a fixed tariff, whose price is always known. */
-export function completeFixedPrices(contract, hourlyPrices, { start, end }) {
-  if (contract.tariff !== 'fixed') {
-    return hourlyPrices;
-  }
-  return splitIntoSlots(start, end - start, hourlyPrices).map(hour => ({
+/** The hours with the priceCt of terms. A fixed price is known for unpublished hours too. */
+export function toPlanningPrices(terms, marketPrices, { start, end }) {
+  const hours =
+    terms.contract.tariff === 'fixed'
+      ? splitIntoSlots(start, end - start, marketPrices)
+      : marketPrices;
+  return hours.map(hour => ({
     ...hour,
-    priceCt: contract.workPriceCt,
+    priceCt: calculateCustomerPriceCt(terms, hour),
   }));
 }
 
 /** What the contract pays in the hours that matter to a plan. */
 export async function listPlanningPrices(db, contract, plan, now) {
   const range = getPriceRange(plan, now);
-  return completeFixedPrices(
-    contract,
-    await listCustomerPrices(db, contract, range.start, range.end),
+  return toPlanningPrices(
+    { contract, priceCaps: await listPriceCaps(db, contract.id) },
+    await listHourlyPrices(db, range.start, range.end),
     range,
   );
 }

@@ -21,12 +21,8 @@ export async function listPlans(db, deviceIds) {
 }
 
 export async function findPlan(db, deviceId) {
-  const row = await queryRow(
-    db,
-    'select * from charge_plans where device_id = $1',
-    [deviceId],
-  );
-  return row && parsePlanRow(row);
+  const [plan] = await listPlans(db, [deviceId]);
+  return plan ?? null;
 }
 
 /** Inserts or replaces plans. The caller holds the locks of their devices. */
@@ -80,11 +76,14 @@ export async function listUnfinishedPlanDeviceIds(db, customerId) {
   return rows.map(row => row.deviceId);
 }
 
-/** Locks devices and returns them with the price terms of their customers' running contracts. */
+/** Locks devices and returns each with the prices of its customer's running contract. */
 export function lockCarsWithContracts(db, deviceIds) {
   return queryRows(
     db,
-    `select devices.*, contracts.id as contract_id, tariff, work_price_ct, dynamic_component_ct
+    `select devices.*, json_build_object(
+       'id', contracts.id, 'tariff', tariff, 'workPriceCt', work_price_ct,
+       'dynamicComponentCt', dynamic_component_ct
+     ) as contract
      from devices
      join contracts on contracts.customer_id = devices.customer_id and contracts.status <> 'ended'
      where devices.id = any($1)

@@ -1,18 +1,16 @@
 import {
   addMilliseconds,
-  calculateCustomerPriceCt,
   DAY_MS,
   getHourStart,
   getMinuteStart,
   MAX_READY_BY_LEAD_DAY_COUNT,
   replanSlots,
 } from '@arnika/domain';
-import { listPriceCapsOfContracts } from '../consumption/queries.js';
 import { runTransaction } from '../database/query.js';
 import { publishDeviceChanges } from '../devices/deviceEvents.js';
 import { advanceSyncTimes } from '../devices/queries.js';
-import { listHourlyPrices } from '../prices/queries.js';
-import { completeFixedPrices } from './planningPrices.js';
+import { getTermsByContractId, listHourlyPrices } from '../prices/queries.js';
+import { getPriceRange, toPlanningPrices } from './planningPrices.js';
 import {
   listPlans,
   listUnfinishedPlanDeviceIds,
@@ -23,25 +21,17 @@ import { toCar } from './syncCar.js';
 
 const BATCH_SIZE = 200;
 
-function replanCar(plan, device, { now, marketPrices, priceCaps }) {
+function replanCar(plan, device, { now, marketPrices, termsByContractId }) {
   // Once a slot has begun, the stored battery level is out of date, so the next
   // sync replans this car with a fresh one.
   if (plan.slots[0].start <= now) {
     return { ...plan, needsReplan: true };
   }
-  const { tariff, workPriceCt, dynamicComponentCt, contractId } = device;
-  const terms = {
-    contract: { tariff, workPriceCt, dynamicComponentCt },
-    priceCaps: priceCaps.filter(cap => cap.contractId === contractId),
-  };
-  const customerPrices = marketPrices.map(price => ({
-    ...price,
-    priceCt: calculateCustomerPriceCt(terms, price),
-  }));
-  const hourlyPrices = completeFixedPrices(terms.contract, customerPrices, {
-    start: getHourStart(now),
-    end: plan.readyBy,
-  });
+  const hourlyPrices = toPlanningPrices(
+    termsByContractId.get(device.contract.id),
+    marketPrices,
+    getPriceRange(plan, now),
+  );
   return replanSlots(plan, { car: toCar(device), now, hourlyPrices });
 }
 
@@ -52,9 +42,9 @@ async function replanBatch(db, deviceIds, now) {
   const pricing = {
     now,
     marketPrices: await listHourlyPrices(db, getHourStart(now), horizon),
-    priceCaps: await listPriceCapsOfContracts(
+    termsByContractId: await getTermsByContractId(
       db,
-      devices.map(device => device.contractId),
+      devices.map(device => device.contract),
     ),
   };
   const storedPlans = await listPlans(db, [...devicesById.keys()]);

@@ -3,6 +3,7 @@ import { afterEach, test } from 'node:test';
 import {
   clearChargingData,
   EVENING,
+  FALLING_PRICES_EUR_MWH,
   listSlotTimes,
   MORNING,
   NIGHT_PRICES_EUR_MWH,
@@ -64,9 +65,9 @@ test('pauses during expensive hours between two slots', async t => {
 });
 
 test('reaches the target when the cheapest hours end at the ready-by time', async () => {
-  const pricesEurMwh = [90, 90, 90, 90, 90, 90, 90, 90, 90, 90, 30, 20, 10];
-
-  const { car } = await setUpChargePlan(server, { pricesEurMwh });
+  const { car } = await setUpChargePlan(server, {
+    pricesEurMwh: FALLING_PRICES_EUR_MWH,
+  });
 
   await assertChargedBy(car, MORNING);
 });
@@ -172,6 +173,20 @@ test('replans and reaches the target when the car charges at half its power', as
   await assertChargedBy(car, MORNING);
 });
 
+test('plans the next night with the power that it measured', async () => {
+  const { car } = await setUpChargePlan(server);
+  await car.simulateChange({ actualPowerKw: 5.5 });
+  server.context.clock.set('2023-12-02T01:00:00Z');
+  await runDeviceSyncsUntil(server, MORNING);
+  await importPrices(server, '2023-12-02T17:00:00Z', FALLING_PRICES_EUR_MWH);
+  server.context.clock.set('2023-12-03T00:00:00Z');
+
+  await car.simulateChange({ batteryPct: 40 });
+
+  // 24 kWh take 4:22 hours at 5.5 kW, and 2:11 at the reported 11 kW.
+  assert.equal((await car.fetchDevice()).plan.slots.length, 5);
+});
+
 test('replans on plug-in, and stops the car until its first slot', async () => {
   const { car } = await setUpChargePlan(server);
   await car.simulateChange({ pluggedIn: false });
@@ -212,4 +227,25 @@ test('does not restart a charged car that has lost one percent', async () => {
   await car.simulateChange({ batteryPct: 79 });
 
   assert.equal((await car.fetchDevice()).plan.status, 'done');
+});
+
+test('charges a car that is plugged in again two percent below its target', async () => {
+  const { car } = await setUpChargePlan(server);
+  await car.simulateChange({ batteryPct: 80, pluggedIn: false });
+
+  await car.simulateChange({ batteryPct: 78, pluggedIn: true });
+
+  assert.deepEqual(listSlotTimes((await car.fetchDevice()).plan), [
+    '02:00-02:06',
+  ]);
+});
+
+test('starts "Charge now" for a charged car that has lost one percent', async () => {
+  const { customer, car } = await setUpChargePlan(server);
+  await car.simulateChange({ batteryPct: 80 });
+  await car.simulateChange({ batteryPct: 79 });
+
+  const { body } = await customer.put(`${car.path}/plan/override`);
+
+  assert.equal(body.status, 'charging');
 });

@@ -56,12 +56,6 @@ export function lockDynamicContracts(db, dates) {
   );
 }
 
-export function listPriceCapsOfContracts(db, contractIds) {
-  return queryRows(db, 'select * from price_caps where contract_id = any($1)', [
-    contractIds,
-  ]);
-}
-
 function toArrayLiteral(integers) {
   return `{${JSON.stringify(integers).slice(1, -1)}}`;
 }

@@ -1,18 +1,9 @@
 import { priceConsumptionDay } from '@arnika/domain';
-import { getHourlyPricesByDate } from '../prices/queries.js';
-import { listPriceCapsOfContracts, upsertDays } from './queries.js';
-
-async function getTermsByContractId(db, contracts) {
-  const termsByContractId = new Map(
-    contracts.map(contract => [contract.id, { contract, priceCaps: [] }]),
-  );
-  for (const priceCap of await listPriceCapsOfContracts(db, [
-    ...termsByContractId.keys(),
-  ])) {
-    termsByContractId.get(priceCap.contractId).priceCaps.push(priceCap);
-  }
-  return termsByContractId;
-}
+import {
+  getHourlyPricesByDate,
+  getTermsByContractId,
+} from '../prices/queries.js';
+import { upsertDays } from './queries.js';
 
 /**
  * Prices and stores days, which are `{ contractId, date, valuesWh }`. The

@@ -54,7 +54,7 @@ export const STATE_SCHEMAS = {
   ev: z.object({
     batteryPct: percentSchema,
     batteryKwh: z.number().positive().max(1000),
-    // What the car draws from its home charger.
+    // What reaches the battery from the home charger.
     powerKw: z.number().min(1),
     // At home only, so that charging elsewhere is never stopped.
     pluggedIn: z.boolean(),

@@ -81,3 +81,19 @@ export function listPriceCaps(db, contractId) {
     [contractId],
   );
 }
+
+/** Maps the id of each of contracts to its price terms, `{ contract, priceCaps }`. */
+export async function getTermsByContractId(db, contracts) {
+  const termsByContractId = new Map(
+    contracts.map(contract => [contract.id, { contract, priceCaps: [] }]),
+  );
+  const priceCaps = await queryRows(
+    db,
+    'select * from price_caps where contract_id = any($1)',
+    [[...termsByContractId.keys()]],
+  );
+  for (const priceCap of priceCaps) {
+    termsByContractId.get(priceCap.contractId).priceCaps.push(priceCap);
+  }
+  return termsByContractId;
+}
