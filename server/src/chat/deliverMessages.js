@@ -25,9 +25,10 @@ async function deliverPage(db, request, rows) {
   return { items: await deliverMessages(db, request, items), nextCursor };
 }
 
-/** The page after the id request.after, oldest first. */
+/** The page after the id request.cursor or request.after, oldest first. */
 export async function getCatchUpPage({ pool }, request) {
-  const rows = await listMessagesAfter(pool, request.customerId, request.after);
+  const afterId = request.cursor || request.after;
+  const rows = await listMessagesAfter(pool, request.customerId, afterId);
   return deliverPage(pool, request, rows);
 }
 

@@ -6,8 +6,10 @@ export const messageIdSchema = z.int().nonnegative();
 /** A message id in a query string. An empty one reads as 0. */
 const messageCursorSchema = z.coerce.number().int().nonnegative();
 
+/** nextCursor continues as `after` or, like in every other list, as `cursor`. */
 export const catchUpQuerySchema = z.object({
   after: messageCursorSchema.default(0),
+  cursor: messageCursorSchema.optional(),
 });
 
 export const historyQuerySchema = z.object({
@@ -21,7 +23,7 @@ export const newMessageSchema = z.object({
 });
 
 export const readRequestSchema = z.object({
-  upToId: messageIdSchema.optional(),
+  upToId: messageIdSchema.nullish(),
 });
 
 export const messageSchema = z.object({

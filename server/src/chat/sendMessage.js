@@ -47,7 +47,8 @@ export async function sendMessage(
   const message = await runTransaction(pool, async db => {
     // Without the lock a lower id could commit after a higher one, and a client
     // that fetched in between would skip it with `after`.
-    if (!(await lockCustomer(db, customerId))) {
+    const customer = await lockCustomer(db, customerId);
+    if (!customer || customer.deletedAt) {
       throw new NotFoundError();
     }
     return storeMessageOnce(db, {

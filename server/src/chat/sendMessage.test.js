@@ -11,6 +11,7 @@ import {
 } from '../../../test/helpers/chatFlows.js';
 import { setUpTestServer } from '../../../test/helpers/testServer.js';
 import { buildApp } from '../app.js';
+import { sendMessage } from './sendMessage.js';
 
 const server = setUpTestServer({ now: '2023-12-01T09:00:00Z' });
 
@@ -263,4 +264,14 @@ test('keeps serving after malformed packets without callbacks', async t => {
   customer.socket.emit('error', 'unexpected');
 
   assert.equal((await customer.sendText('Hello')).body, 'Hello');
+});
+
+test('refuses a message that was in flight while its account was deleted', async () => {
+  const customer = await server.logIn();
+  await customer.delete('/me');
+
+  await assert.rejects(
+    sendMessage(server.context, { customerId: customer.id, body: 'Goodbye' }),
+    { code: 'NOT_FOUND' },
+  );
 });

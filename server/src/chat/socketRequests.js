@@ -17,7 +17,7 @@ import { sendMessage } from './sendMessage.js';
 const MAX_MESSAGE_COUNT_PER_MINUTE = 60;
 const MAX_PENDING_REQUEST_COUNT = 150;
 
-const addresseeSchema = z.object({ customerId: z.guid().toLowerCase() });
+const conversationIdSchema = z.object({ customerId: z.guid().toLowerCase() });
 
 function parsePayload(schema, payload) {
   const result = schema.safeParse(payload ?? {});
@@ -30,7 +30,7 @@ function parsePayload(schema, payload) {
 /** A customer acts in their own conversation; an agent names one. */
 function getCustomerId(session, payload) {
   return (
-    session.customerId ?? parsePayload(addresseeSchema, payload).customerId
+    session.customerId ?? parsePayload(conversationIdSchema, payload).customerId
   );
 }
 

@@ -1,5 +1,5 @@
 import { REWARD_AMOUNTS_EUR, toBerlinDate } from '@arnika/domain';
-import { lockCustomer } from '../customers/queries.js';
+import { lockLoggedInCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { ConflictError, NotFoundError } from '../errors.js';
 import { addInvoiceCredit } from '../invoices/invoiceCredits.js';
@@ -14,7 +14,7 @@ export function chooseReward(
 ) {
   const now = clock.now();
   return runTransaction(pool, async db => {
-    await lockCustomer(db, customerId);
+    await lockLoggedInCustomer(db, customerId);
     const storedReferral = await lockReferral(db, { customerId, referralId });
     if (!storedReferral) {
       throw new NotFoundError();

@@ -5,7 +5,7 @@ import {
 } from '@arnika/domain';
 import { requireCurrentContract } from '../contracts/currentContract.js';
 import { findCurrentContract } from '../contracts/queries.js';
-import { findCustomer } from '../customers/queries.js';
+import { lockLoggedInCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { enqueueEmail } from '../email/sendEmail.js';
 import { NotFoundError, throwIfInvalid } from '../errors.js';
@@ -41,6 +41,7 @@ export function createSolarLead({ pool, clock }, request) {
   const phone = phonePreferred ? normalizePhone(request.phone) : null;
 
   return runTransaction(pool, async db => {
+    const { name, email } = await lockLoggedInCustomer(db, customerId);
     const partner = await findSolarPartner(db, partnerId);
     if (!partner) {
       throw new NotFoundError();
@@ -54,7 +55,6 @@ export function createSolarLead({ pool, clock }, request) {
     if (!lead) {
       return findSolarLead(db, request);
     }
-    const { name, email } = await findCustomer(db, customerId);
     await enqueueEmail(db, {
       to: partner.email,
       language: 'de',

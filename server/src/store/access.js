@@ -7,7 +7,7 @@ import { createLinkToken } from '../auth/signedLinks.js';
 
 const ENTRY_PATH = '/store-entry';
 const LINK_LIFETIME_MS = 2 * MINUTE_MS;
-const VISIT_LIFETIME_MS = 2 * HOUR_MS;
+const COOKIE_LIFETIME_MS = 2 * HOUR_MS;
 const COOKIE_NAME = 'storeAccess';
 
 /** The route config of a page that needs the store's cookie. */
@@ -34,13 +34,13 @@ export async function registerAccessRoutes(app, { context }) {
   app.get(ENTRY_PATH, {
     config: { allowsSignedLink: true },
     handler: ({ session }, reply) => {
-      const visitToken = createLinkToken(context, {
+      const cookieToken = createLinkToken(context, {
         sessionId: session.id,
         path: '/store',
-        lifetimeMs: VISIT_LIFETIME_MS,
+        lifetimeMs: COOKIE_LIFETIME_MS,
       });
       return reply
-        .setCookie(COOKIE_NAME, visitToken, {
+        .setCookie(COOKIE_NAME, cookieToken, {
           path: '/store',
           httpOnly: true,
           // Another site's form cannot post with this cookie.

@@ -27,7 +27,7 @@ export async function loadCart(db, { customerId, voucherCode }, now) {
     : findBestVoucher(vouchers, subtotalEur);
   return {
     ...priceStoreOrder(items, voucher?.amountEur),
-    pieceCount: items.reduce((sum, item) => sum + item.quantity, 0),
+    totalQuantity: items.reduce((sum, item) => sum + item.quantity, 0),
     voucher,
     vouchers,
     creditEur,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@arnika/domain';
 import { findCurrentContract } from '../contracts/queries.js';
-import { findCustomer, lockCustomer } from '../customers/queries.js';
+import { findCustomer, lockLoggedInCustomer } from '../customers/queries.js';
 import { runTransaction } from '../database/query.js';
 import { getInvoiceCreditEur } from '../invoices/invoiceCredits.js';
 import { issueStoreInvoice } from '../invoices/issueStoreInvoice.js';
@@ -82,7 +82,7 @@ export async function placeOrder(context, request) {
   });
 
   return runTransaction(context.pool, async db => {
-    const customer = await lockCustomer(db, customerId);
+    const customer = await lockLoggedInCustomer(db, customerId);
     const storedOrder = await findOrderByIdempotencyKey(db, request);
     if (storedOrder) {
       return storedOrder;
