@@ -96,6 +96,25 @@ describe('log-in codes', () => {
     assert.equal((await verifyCode(credentials)).status, 422);
   });
 
+  test('sends no e-mail for a code that expired in the queue', async () => {
+    const email = createEmailAddress();
+    await server.api.post('/auth/request', { email });
+
+    server.context.clock.set('2024-01-01T09:10:00Z');
+
+    assert.deepEqual(await server.listEmails(email), []);
+  });
+
+  test('sends no e-mail for a code that was replaced in the queue', async () => {
+    const email = createEmailAddress();
+    await server.api.post('/auth/request', { email });
+
+    const credentials = await requestCode(email);
+
+    assert.equal((await server.listEmails(email)).length, 1);
+    assert.equal((await verifyCode(credentials)).status, 200);
+  });
+
   test('refuses the sixth request for one address', async () => {
     const email = createEmailAddress();
 
@@ -163,6 +182,15 @@ describe('sessions', () => {
     const socket = await connectSocket(t, server.url, customer.token);
 
     await customer.post('/auth/logout');
+
+    assert.ok(await waitUntil(() => socket.disconnected));
+  });
+
+  test('has its socket closed when it expires', async t => {
+    const customer = await server.logIn();
+    const socket = await connectSocket(t, server.url, customer.token);
+
+    await server.setClock('2024-03-31T09:00:00Z');
 
     assert.ok(await waitUntil(() => socket.disconnected));
   });

@@ -51,6 +51,12 @@ export function findSessionById(db, sessionId) {
   ]);
 }
 
+async function closeSessionSockets(db, sessions) {
+  for (const session of sessions) {
+    await publishEvent(db, 'session:revoked', { sessionId: session.id });
+  }
+}
+
 /** Ends one session, or all of a customer or an agent, and closes their sockets. */
 export async function revokeSessions(db, { sessionId, customerId, agentId }) {
   const sessions = await queryRows(
@@ -58,13 +64,14 @@ export async function revokeSessions(db, { sessionId, customerId, agentId }) {
     'delete from sessions where id = $1 or customer_id = $2 or agent_id = $3 returning id',
     [sessionId, customerId, agentId],
   );
-  for (const session of sessions) {
-    await publishEvent(db, 'session:revoked', { sessionId: session.id });
-  }
+  await closeSessionSockets(db, sessions);
 }
 
-export function deleteExpiredSessions(db, now) {
-  return executeStatement(db, 'delete from sessions where last_used_at <= $1', [
-    addMilliseconds(now, -IDLE_TIMEOUT_MS),
-  ]);
+export async function deleteExpiredSessions(db, now) {
+  const sessions = await queryRows(
+    db,
+    'delete from sessions where last_used_at <= $1 returning id',
+    [addMilliseconds(now, -IDLE_TIMEOUT_MS)],
+  );
+  await closeSessionSockets(db, sessions);
 }

@@ -47,8 +47,10 @@ export function issueCode(
   { email, purpose, language, composeEmail },
 ) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const codeHash = hashCode(config, { email, purpose, code });
   const expiresAt = addMilliseconds(clock.now(), CODE_LIFETIME_MS);
   const message = { ...composeEmail(code), to: email, language };
+  const payload = JSON.stringify({ email, purpose, code, message });
   return runTransaction(pool, async db => {
     await executeStatement(
       db,
@@ -56,32 +58,36 @@ export function issueCode(
        values ($1, $2, $3, $4, $5)
        on conflict (email, purpose) do update
        set code_hash = $3, language = $4, expires_at = $5, attempt_count = 0`,
-      [
-        email,
-        purpose,
-        hashCode(config, { email, purpose, code }),
-        language,
-        expiresAt,
-      ],
+      [email, purpose, codeHash, language, expiresAt],
     );
     await enqueueJob(
       db,
       'sendCodeEmail',
-      { encryptedEmail: encryptText(config, JSON.stringify(message)) },
+      { encryptedPayload: encryptText(config, payload) },
       { priority: JOB_PRIORITY.urgent },
     );
   });
 }
 
 /** The job behind issueCode. Its payload is encrypted, so no table holds a code. */
-export function sendCodeEmail(context, { encryptedEmail }) {
-  return sendEmail(
-    context,
-    JSON.parse(decryptText(context.config, encryptedEmail)),
+export async function sendCodeEmail(context, { encryptedPayload }) {
+  const { config, pool, clock } = context;
+  const { email, purpose, code, message } = JSON.parse(
+    decryptText(config, encryptedPayload),
   );
+  // During an SMTP outage the code can expire, or a newer one can replace it.
+  const validCode = await queryRow(
+    pool,
+    `select from verification_codes
+     where email = $1 and purpose = $2 and code_hash = $3 and expires_at > $4`,
+    [email, purpose, hashCode(config, { email, purpose, code }), clock.now()],
+  );
+  if (validCode) {
+    await sendEmail(context, message);
+  }
 }
 
-/** Uses a code up and returns the language it was issued in, or throws a 422. */
+/** Consumes a code and returns the language it was issued in, or throws a 422. */
 export async function redeemCode(
   { config, pool, clock },
   { email, purpose, code },
