@@ -10,6 +10,7 @@ import impactJobs from './impact/jobs.js';
 import invoiceJobs from './invoices/jobs.js';
 import meterJobs from './meters/jobs.js';
 import paymentJobs from './payments/jobs.js';
+import photoJobs from './photos/jobs.js';
 import referralJobs from './referrals/jobs.js';
 import switchJobs from './switches/jobs.js';
 import walletJobs from './wallet/jobs.js';
@@ -29,6 +30,7 @@ export const ALL_JOBS = [
   ...deviceJobs,
   ...emailJobs,
   ...impactJobs,
+  ...photoJobs,
   ...referralJobs,
   ...walletJobs,
 ];

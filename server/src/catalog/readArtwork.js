@@ -2,8 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import sharp from 'sharp';
 import { CellError } from '../imports/parseCsvTable.js';
+import { decodeImage } from '../photos/decodeImage.js';
 
 const MAX_ARTWORK_KB = 300;
 
@@ -16,12 +16,12 @@ const MEDIA_TYPES = {
 
 const SVG_ROOT_PATTERN = /<svg\s[^>]*xmlns=.http:\/\/www\.w3\.org\/2000\/svg/;
 
-// The server never decodes SVG: photos.js turns that loader of sharp off.
+// decodeImage refuses SVG, so an SVG is recognized by its root element.
 async function detectFormat(content) {
   if (isUtf8(content) && SVG_ROOT_PATTERN.test(String(content))) {
     return 'svg';
   }
-  const { format } = await sharp(content).metadata();
+  const { format } = await decodeImage(content).metadata();
   return format;
 }
 

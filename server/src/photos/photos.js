@@ -1,32 +1,18 @@
 import { DAY_MS } from '@arnika/domain';
-import sharp from 'sharp';
 import { queryRow } from '../database/query.js';
 import { ValidationError } from '../errors.js';
 import { enforceRateLimit } from '../security/rateLimits.js';
+import { decodeImage } from './decodeImage.js';
 
-const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 const MAX_EDGE_PIXEL_COUNT = 1600;
 const MAX_DAILY_UPLOAD_COUNT = 100;
 const PHOTO_PATH_PATTERN =
   /^\/photos\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
 
-// Only the formats that phones and browsers save photos in are decoded.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: [
-    'VipsForeignLoadJpegBuffer',
-    'VipsForeignLoadPngBuffer',
-    'VipsForeignLoadWebpBuffer',
-    'VipsForeignLoadNsgifBuffer',
-  ],
-});
-
 // sharp writes no metadata by default, which removes the EXIF position.
 async function convertToJpeg(base64) {
   try {
-    return await sharp(Buffer.from(base64, 'base64'), {
-      limitInputPixels: MAX_INPUT_PIXEL_COUNT,
-    })
+    return await decodeImage(Buffer.from(base64, 'base64'))
       .autoOrient()
       .resize(MAX_EDGE_PIXEL_COUNT, MAX_EDGE_PIXEL_COUNT, {
         fit: 'inside',
