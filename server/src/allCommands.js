@@ -3,6 +3,7 @@ import addBankCommands from './bank/commands.js';
 import addCatalogCommands from './catalog/commands.js';
 import addDatabaseCommands from './database/commands.js';
 import addCheckCommands from './health/commands.js';
+import addJobCommands from './jobs/commands.js';
 import addConsumptionCommands from './metering/commands.js';
 import addMeterCommands from './meters/commands.js';
 import addPaymentCommands from './payments/commands.js';
@@ -19,6 +20,7 @@ export const ALL_COMMANDS = [
   addCatalogCommands,
   addDatabaseCommands,
   addCheckCommands,
+  addJobCommands,
   addConsumptionCommands,
   addMeterCommands,
   addPaymentCommands,

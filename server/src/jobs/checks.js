@@ -1,16 +1,19 @@
-import { queryRows } from '../database/query.js';
+import { summarizeFailedJobs } from './failedJobs.js';
+import { isWorkerRunning } from './heartbeats.js';
+
+function describeFailures({ name, jobCount, exhaustedCount, lastError }) {
+  const finding = `Failed jobs: ${jobCount} of ${name}, with "${lastError}"`;
+  return exhaustedCount === 0
+    ? finding
+    : `${finding}; ${exhaustedCount} without attempts left: run "jobs retry" or "jobs discard ${name}"`;
+}
 
 export default async function checkJobs({ pool }) {
-  const failures = await queryRows(
-    pool,
-    `select task_identifier, count(*) as job_count, max(last_error) as last_error
-     from graphile_worker.jobs
-     where last_error is not null
-     group by task_identifier
-     order by task_identifier`,
-  );
-  return failures.map(
-    ({ taskIdentifier, jobCount, lastError }) =>
-      `Failed jobs: ${jobCount} of ${taskIdentifier}, with "${lastError}"`,
-  );
+  const findings = (await summarizeFailedJobs(pool)).map(describeFailures);
+  if (!(await isWorkerRunning(pool))) {
+    findings.push(
+      'No worker is running, so no e-mail or invoice goes out: start "npm run worker"',
+    );
+  }
+  return findings;
 }

@@ -8,17 +8,14 @@ import {
 } from './heartbeats.js';
 import { JOB_PRIORITY } from './queue.js';
 
-function toCronItem({ name, cron }) {
+/** The graphile-worker schedule of a Job. */
+export function toCronItem({ name, cron }) {
   return {
     task: name,
     match: cron,
-    // One run at a time and at most one waiting; the next run is the retry.
-    options: {
-      queueName: name,
-      jobKey: name,
-      maxAttempts: 1,
-      priority: JOB_PRIORITY.urgent,
-    },
+    // One run at a time and at most one waiting. The next run replaces a failed
+    // one, provided that it has attempts left.
+    options: { queueName: name, jobKey: name, priority: JOB_PRIORITY.urgent },
   };
 }
 
