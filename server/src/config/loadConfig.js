@@ -4,6 +4,24 @@ import { loadSupplier } from './loadSupplier.js';
 
 const positiveInteger = z.coerce.number().int().positive();
 
+const proxyList = z
+  .string()
+  .transform(text => text.split(',').map(entry => entry.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [
+          z.enum(['loopback', 'linklocal', 'uniquelocal']),
+          z.ipv4(),
+          z.ipv6(),
+          z.cidrv4(),
+          z.cidrv6(),
+        ],
+        'expected IP addresses, CIDR ranges, loopback, linklocal or uniquelocal, separated by commas',
+      ),
+    ),
+  );
+
 const SETTINGS = {
   databaseUrl: ['DATABASE_URL', z.url({ protocol: /^postgres(ql)?$/ })],
   databasePoolSize: ['DATABASE_POOL_SIZE', positiveInteger.default(10)],
@@ -17,7 +35,7 @@ const SETTINGS = {
   meteringApiKey: ['METERING_API_KEY', z.string().min(32)],
   host: ['HOST', z.string().default('127.0.0.1')],
   port: ['PORT', z.coerce.number().int().min(0).max(65535).default(3000)],
-  trustedProxies: ['TRUSTED_PROXIES', z.string().default('loopback')],
+  trustedProxies: ['TRUSTED_PROXIES', proxyList.prefault('loopback')],
   requestsPerMinute: ['REQUESTS_PER_MINUTE', positiveInteger.default(1200)],
   codeRequestsPerHour: ['CODE_REQUESTS_PER_HOUR', positiveInteger.default(100)],
   logLevel: [
