@@ -4,6 +4,4 @@ export default defineConfig({
   base: '/console/',
   // With the default fields moment is bundled twice, and German is lost.
   resolve: { mainFields: ['browser', 'module', 'main'] },
-  // In kB. Most of the bundle is moment-timezone's data.
-  build: { chunkSizeWarningLimit: 1500 },
 });

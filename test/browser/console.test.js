@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { AGENTS_ROOM } from '../../server/src/realtime/rooms.js';
 import { connectAgent, connectCustomer } from '../helpers/chatClients.js';
 import { IMAGE_BASE64, listMessageBodies } from '../helpers/chatFlows.js';
 import { sendReply, setUpConsole } from './helpers/consolePage.js';
@@ -21,6 +22,21 @@ function attachImage(page, buffer) {
     .setInputFiles({ name: 'image.png', mimeType: 'image/png', buffer });
 }
 
+function createImageTransfer(page) {
+  return page.evaluateHandle(
+    bytes => {
+      const transfer = new window.DataTransfer();
+      transfer.items.add(
+        new window.File([new Uint8Array(bytes)], 'image.png', {
+          type: 'image/png',
+        }),
+      );
+      return transfer;
+    },
+    [...Buffer.from(IMAGE_BASE64, 'base64')],
+  );
+}
+
 test('an agent logs in and replies by keyboard', async t => {
   const customer = await askQuestion(t);
   const { page } = await openConsole(t);
@@ -34,6 +50,37 @@ test('an agent logs in and replies by keyboard', async t => {
 
   const [, reply] = await customer.waitForEvents('message:new', 2);
   assert.deepEqual([reply.sender, reply.body], ['agent', 'Answer']);
+});
+
+test('Control+J reaches the third waiting conversation', async t => {
+  const names = ['Mara Lindner', 'Jonas Weber', 'Selin Aydın'];
+  for (const name of names) {
+    await askQuestion(t, { name });
+  }
+  const { page } = await openConsole(t);
+  await page.getByText('3 waiting').waitFor();
+
+  for (const name of names) {
+    await page.keyboard.press('Control+j');
+    await page.getByRole('heading', { name }).waitFor();
+  }
+
+  assert.match(
+    await page.locator('[aria-current=true]').textContent(),
+    /Selin/,
+  );
+});
+
+test('Escape closes a conversation, and Enter returns to its composer', async t => {
+  const { page } = await openConsole(t, await askQuestion(t));
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('log').waitFor({ state: 'detached' });
+  await page.keyboard.press('Enter');
+  await page.getByRole('log').waitFor();
+  await page.keyboard.type('Draft');
+
+  assert.equal(await page.getByRole('textbox').inputValue(), 'Draft');
 });
 
 test('lists a new conversation without a reload', async t => {
@@ -91,6 +138,37 @@ test('sends an image and shows it enlarged', async t => {
   assert.equal(await image.evaluate(element => element.naturalWidth), 1);
 });
 
+test('attaches an image that is dropped on the thread', async t => {
+  const { page } = await openConsole(t, await askQuestion(t));
+  const dataTransfer = await createImageTransfer(page);
+
+  await page.getByRole('log').dispatchEvent('drop', { dataTransfer });
+
+  assert.equal(
+    await page.getByAltText('Attached image').getAttribute('src'),
+    `data:image/png;base64,${IMAGE_BASE64}`,
+  );
+});
+
+test('attaches a pasted image', async t => {
+  const { page } = await openConsole(t, await askQuestion(t));
+
+  await page
+    .getByRole('textbox')
+    .evaluate(
+      (element, clipboardData) =>
+        element.dispatchEvent(
+          new window.ClipboardEvent('paste', { clipboardData, bubbles: true }),
+        ),
+      await createImageTransfer(page),
+    );
+
+  assert.equal(
+    await page.getByAltText('Attached image').getAttribute('src'),
+    `data:image/png;base64,${IMAGE_BASE64}`,
+  );
+});
+
 test('refuses an oversized image and keeps the draft', async t => {
   const { page } = await openConsole(t, await askQuestion(t));
   await page.getByRole('textbox').fill('Draft');
@@ -114,6 +192,28 @@ test('sends replies written during an outage once and in order', async t => {
   const customer = await askQuestion(t);
   const { page } = await openConsole(t, customer);
   server.app.io.sockets.sockets.forEach(socket => socket.conn.close());
+
+  await sendReply(page, 'First');
+  await sendReply(page, 'Second');
+
+  await page.getByText(/Sent$/).nth(1).waitFor();
+  assert.deepEqual(await listMessageBodies(customer), [
+    'Question',
+    'First',
+    'Second',
+  ]);
+});
+
+test('keeps the order of replies after a server error', async t => {
+  const customer = await askQuestion(t);
+  const { page } = await openConsole(t, customer);
+  await customer.waitForEvents('message:read');
+  const [socket] = await server.app.io.in(AGENTS_ROOM).fetchSockets();
+  const middleware = t.mock.fn((packet, next) => next());
+  middleware.mock.mockImplementationOnce(([, , acknowledge]) =>
+    acknowledge({ code: 'SERVER_ERROR' }),
+  );
+  socket.use(middleware);
 
   await sendReply(page, 'First');
   await sendReply(page, 'Second');

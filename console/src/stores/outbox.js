@@ -7,6 +7,7 @@ import { resetOnSessionEnd } from './session.js';
 import { storeMessage } from './threads.js';
 
 const RETRY_DELAY_MS = 2000;
+const TRANSIENT_ERROR_CODES = ['NETWORK_ERROR', 'SERVER_ERROR'];
 
 // The unacknowledged replies, oldest first:
 // { idempotencyKey, customerId, body, imageUrl?, imagePath?, refusal? }.
@@ -62,7 +63,7 @@ async function flushOutbox() {
     try {
       await advanceReply(reply);
     } catch (error) {
-      if (error.code === 'NETWORK_ERROR') {
+      if (TRANSIENT_ERROR_CODES.includes(error.code)) {
         await new Promise(resolve => setTimeout(resolve, RETRY_DELAY_MS));
       } else {
         updateReply(reply, { refusal: error });
@@ -72,7 +73,7 @@ async function flushOutbox() {
   isFlushing = false;
 }
 
-/** Sends { customerId, body, imageUrl? } after earlier replies, until the server answers. */
+/** Sends { customerId, body, imageUrl? } after earlier replies, until it is stored or refused. */
 export function enqueueReply(reply) {
   const idempotencyKey = crypto.getRandomValues(new Uint32Array(4)).join('-');
   useOutbox.setState(({ replies }) => ({

@@ -1,22 +1,22 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useDocumentEvent } from './useDocumentEvent.js';
 
-function describeKeys({ ctrlKey, metaKey, altKey, key }) {
-  return [(ctrlKey || metaKey) && 'Control', altKey && 'Alt', key]
+function describeKeys({ ctrlKey, metaKey, altKey, shiftKey, key }) {
+  return [
+    (ctrlKey || metaKey) && 'Control',
+    altKey && 'Alt',
+    shiftKey && 'Shift',
+    key,
+  ]
     .filter(Boolean)
     .join('+');
 }
 
 /** Calls handleKeys for a combination such as 'Alt+Enter', unless a dialog is open. */
 export function useKeyDown(keys, handleKeys) {
-  const onKeys = useEffectEvent(handleKeys);
-  useEffect(() => {
-    function handleKeyDown(event) {
-      if (describeKeys(event) === keys && !event.target.closest('dialog')) {
-        event.preventDefault();
-        onKeys();
-      }
+  useDocumentEvent('keydown', event => {
+    if (describeKeys(event) === keys && !event.target.closest('dialog')) {
+      event.preventDefault();
+      handleKeys();
     }
-    document.addEventListener('keydown', handleKeyDown);
-    return () => document.removeEventListener('keydown', handleKeyDown);
-  }, [keys]);
+  });
 }

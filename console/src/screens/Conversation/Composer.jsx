@@ -18,6 +18,7 @@ import {
 } from '../../stores/drafts.js';
 import { enqueueReply } from '../../stores/outbox.js';
 import { readDataUrl } from '../../utils/readDataUrl.js';
+import { useDocumentEvent } from '../../utils/useDocumentEvent.js';
 import { IMAGE_TYPES, validateImageFile } from './validateImageFile.js';
 
 /** language is the customer's. */
@@ -54,12 +55,16 @@ export default function Composer({ customerId, language }) {
     }
   }
 
-  function handlePaste(event) {
-    // Office programs copy text together with a picture of it.
+  useDocumentEvent('paste', event => {
+    // Office programs copy text together with an image of it.
     if (!event.clipboardData.types.includes('text/plain')) {
       attachFile(event, event.clipboardData.files);
     }
-  }
+  });
+  useDocumentEvent('dragover', event => event.preventDefault());
+  useDocumentEvent('drop', event =>
+    attachFile(event, event.dataTransfer.files),
+  );
 
   function submitDraft(event) {
     event.preventDefault();
@@ -84,13 +89,7 @@ export default function Composer({ customerId, language }) {
   }
 
   return (
-    <form
-      className="composer"
-      onSubmit={submitDraft}
-      onPaste={handlePaste}
-      onDragOver={event => event.preventDefault()}
-      onDrop={event => attachFile(event, event.dataTransfer.files)}
-    >
+    <form className="composer" onSubmit={submitDraft}>
       <ErrorBanner error={violation} />
       {imageUrl && (
         <div className="composer-image">

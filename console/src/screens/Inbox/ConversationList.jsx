@@ -39,12 +39,15 @@ export default function ConversationList({ list }) {
   useKeyDown('Alt+ArrowUp', () =>
     openConversation(conversations[selectedIndex - 1]),
   );
-  useKeyDown('Control+j', () =>
-    openConversation(
-      groups.waiting?.find(({ customerId }) => customerId !== selectedId),
-    ),
-  );
-  useKeyDown('Escape', () => tabStopRef.current?.focus());
+  useKeyDown('Control+j', () => {
+    const next = conversations[selectedIndex + 1];
+    openConversation(next?.waitingSince ? next : groups.waiting?.[0]);
+  });
+  useKeyDown('Escape', () => {
+    tabStopRef.current?.focus();
+    selectConversation();
+  });
+
   useEffect(() => {
     tabStopRef.current?.scrollIntoView({ block: 'nearest' });
   }, [selectedId]);
