@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { OperatorError } from './errors.js';
 
-const DATABASE_HINTS = {
+const HINTS_BY_ERROR_CODE = {
+  EADDRINUSE: 'Another process is listening on PORT',
   ECONNREFUSED: 'PostgreSQL does not answer at DATABASE_URL',
   ENOTFOUND: 'The host in DATABASE_URL is unknown',
   28000: 'PostgreSQL refused the user in DATABASE_URL',
@@ -18,7 +19,7 @@ export async function runProcess(main) {
     const message =
       error instanceof OperatorError
         ? error.message
-        : DATABASE_HINTS[error.code];
+        : HINTS_BY_ERROR_CODE[error.code];
     console.error(message ?? error);
     process.exit(1);
   }

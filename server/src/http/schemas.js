@@ -38,6 +38,16 @@ export const idempotencyHeadersSchema = z.looseObject({
   'idempotency-key': idempotencyKeySchema.optional(),
 });
 
+/** The query of a list that is paged by descending number. An empty cursor is none. */
+export const numericCursorQuerySchema = z.object({
+  cursor: z.coerce
+    .number()
+    .int()
+    .nonnegative()
+    .optional()
+    .transform(cursor => cursor || null),
+});
+
 export const noContentSchema = z.undefined();
 
 export function createListSchema(itemSchema) {
