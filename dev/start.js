@@ -13,7 +13,7 @@ await runProcess(async () => {
       { name: 'preview', command: 'npm run --silent dev:preview' },
     ],
     {
-      killOthersOn: ['failure', 'success'],
+      killOthersOn: ['failure'],
       prefixColors: ['auto'],
       padPrefix: true,
     },

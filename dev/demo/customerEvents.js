@@ -1,4 +1,5 @@
 import { addDays, addMonths, getMonthStart } from '@arnika/domain';
+import { billContract } from '../../server/src/billingRun/billContract.js';
 import { createContract } from '../../server/src/contracts/createContract.js';
 import { findOrCreateCustomer } from '../../server/src/customers/queries.js';
 import { addCustomerReading } from '../../server/src/readings/customerReadings.js';
@@ -123,12 +124,12 @@ function listReadingEvents(login, { startMonth, readings }, today) {
     const valueKwh = Math.round(registerKwh);
     events.push({
       date: readAt,
-      run: (context, customers) =>
-        addCustomerReading(context, {
-          customerId: customers[login].id,
-          valueKwh,
-          readAt,
-        }),
+      async run(context, customers) {
+        const { id, contract } = customers[login];
+        await addCustomerReading(context, { customerId: id, valueKwh, readAt });
+        // The day's jobs have run, and a closing reading is settled the same day.
+        await billContract(context, { contractId: contract.id });
+      },
     });
     registerKwh +=
       (readings.yearlyKwh / 12) *
