@@ -1,5 +1,5 @@
 import { toBerlinDate } from '@arnika/domain';
-import { lockContractForOperator } from '../contracts/lockContractForOperator.js';
+import { lockContract } from '../contracts/queries.js';
 import { runTransaction } from '../database/query.js';
 import { recordReading } from '../readings/recordReading.js';
 
@@ -9,7 +9,7 @@ export function addOperatorReading(
   { contractId, valueKwh, readAt = toBerlinDate(clock.now()), confirmed },
 ) {
   return runTransaction(pool, async db => {
-    const contract = await lockContractForOperator(db, contractId);
+    const contract = await lockContract(db, contractId);
     const reading = { valueKwh, readAt, confirmed, origin: 'operator' };
     return recordReading(db, contract, reading, clock.now());
   });

@@ -1,4 +1,8 @@
-import { parseContractId, parseDateArgument } from '../cli/parseArgument.js';
+import { parseDateArgument } from '../cli/parseArgument.js';
+import {
+  CONTRACT_ARGUMENT,
+  resolveContractArgument,
+} from '../contracts/contractArgument.js';
 import { addOperatorReading } from './addOperatorReading.js';
 import { exchangeMeter } from './exchangeMeter.js';
 import {
@@ -9,7 +13,15 @@ import {
 
 const CONFIRMED_HELP = 'accept an increase of more than 50,000 kWh a year';
 
-async function runAddReading(context, contractId, { value, date, confirmed }) {
+async function runAddReading(
+  context,
+  contractArgument,
+  { value, date, confirmed },
+) {
+  const { id: contractId } = await resolveContractArgument(
+    context.pool,
+    contractArgument,
+  );
   const { valueKwh, readAt } = await addOperatorReading(context, {
     contractId,
     valueKwh: value,
@@ -21,7 +33,11 @@ async function runAddReading(context, contractId, { value, date, confirmed }) {
   );
 }
 
-async function runExchangeMeter(context, contractId, options) {
+async function runExchangeMeter(context, contractArgument, options) {
+  const { id: contractId } = await resolveContractArgument(
+    context.pool,
+    contractArgument,
+  );
   const date = await exchangeMeter(context, {
     contractId,
     date: options.date,
@@ -42,7 +58,7 @@ export default function addMeterCommands(program, createAction) {
     .description('meter readings')
     .command('add')
     .description('record a reading from the grid operator or from support')
-    .argument('<contract-id>', 'a UUID', parseContractId)
+    .argument(...CONTRACT_ARGUMENT)
     .requiredOption('--value <kwh>', 'what the meter shows', parseKwhArgument)
     .option(
       '--date <date>',
@@ -57,7 +73,7 @@ export default function addMeterCommands(program, createAction) {
     .description("customers' meters")
     .command('exchange')
     .description("record that a contract's meter was replaced")
-    .argument('<contract-id>', 'a UUID', parseContractId)
+    .argument(...CONTRACT_ARGUMENT)
     .requiredOption(
       '--old-value <kwh>',
       "the old meter's last reading",

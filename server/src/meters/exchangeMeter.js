@@ -1,5 +1,5 @@
 import { getLaterDate, toBerlinDate } from '@arnika/domain';
-import { lockContractForOperator } from '../contracts/lockContractForOperator.js';
+import { lockContract } from '../contracts/queries.js';
 import { queryRow, runTransaction } from '../database/query.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { OperatorError } from '../errors.js';
@@ -57,7 +57,7 @@ export function exchangeMeter({ pool, clock }, { contractId, ...exchange }) {
     confirmed,
   } = exchange;
   return runTransaction(pool, async db => {
-    const previousContract = await lockContractForOperator(db, contractId);
+    const previousContract = await lockContract(db, contractId);
     requirePossibleExchange(await loadUsageModel(db, previousContract, now), {
       date,
       meterType,

@@ -1,9 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
+import { parseArgument, parseDateArgument } from '../cli/parseArgument.js';
 import {
-  parseArgument,
-  parseContractId,
-  parseDateArgument,
-} from '../cli/parseArgument.js';
+  CONTRACT_ARGUMENT,
+  resolveContractArgument,
+} from '../contracts/contractArgument.js';
 import { createTextSchema } from '../http/schemas.js';
 import { confirmSwitch } from './confirmSwitch.js';
 import { listPendingSwitches } from './queries.js';
@@ -52,6 +52,26 @@ async function printPendingSwitches({ pool, print }, { all }) {
   );
 }
 
+async function runConfirmSwitch(context, contractArgument, { startDate }) {
+  const { id: contractId } = await resolveContractArgument(
+    context.pool,
+    contractArgument,
+  );
+  const contract = await confirmSwitch(context, { contractId, startDate });
+  context.print(
+    `Confirmed the switch of contract ${contractId} for ${contract.startDate}.`,
+  );
+}
+
+async function runRejectSwitch(context, contractArgument, { reason }) {
+  const { id: contractId } = await resolveContractArgument(
+    context.pool,
+    contractArgument,
+  );
+  await rejectSwitch(context, { contractId, rejectionNote: reason });
+  context.print(`Rejected the switch of contract ${contractId}.`);
+}
+
 export default function addSwitchCommands(program, createAction) {
   const switches = program
     .command('switches')
@@ -66,33 +86,18 @@ export default function addSwitchCommands(program, createAction) {
   switches
     .command('confirm')
     .description("record the grid operator's confirmation")
-    .argument('<contract-id>', 'from "switches list"', parseContractId)
+    .argument(...CONTRACT_ARGUMENT)
     .option('--start-date <date>', 'a later start of supply', parseDateArgument)
-    .action(
-      createAction(async (context, contractId, { startDate }) => {
-        const contract = await confirmSwitch(context, {
-          contractId,
-          startDate,
-        });
-        context.print(
-          `Confirmed the switch of contract ${contractId} for ${contract.startDate}.`,
-        );
-      }),
-    );
+    .action(createAction(runConfirmSwitch));
 
   switches
     .command('reject')
     .description('end a contract whose switch cannot take place')
-    .argument('<contract-id>', 'from "switches list"', parseContractId)
+    .argument(...CONTRACT_ARGUMENT)
     .option(
       '--reason <text>',
       'the explanation that the customer reads',
       parseReason,
     )
-    .action(
-      createAction(async (context, contractId, { reason }) => {
-        await rejectSwitch(context, { contractId, rejectionNote: reason });
-        context.print(`Rejected the switch of contract ${contractId}.`);
-      }),
-    );
+    .action(createAction(runRejectSwitch));
 }

@@ -1,10 +1,10 @@
 import { hasSupplyBegun } from '@arnika/domain';
-import { lockContractForOperator } from '../contracts/lockContractForOperator.js';
+import { lockContract } from '../contracts/queries.js';
 import { OperatorError } from '../errors.js';
 
 /** Locks and returns a contract whose switch the operator can still decide. */
 export async function lockPendingSwitch(db, contractId, today) {
-  const contract = await lockContractForOperator(db, contractId);
+  const contract = await lockContract(db, contractId);
   if (hasSupplyBegun(contract, today)) {
     throw new OperatorError(
       `Contract ${contractId} has no pending switch: its supply began on ${contract.startDate}`,
