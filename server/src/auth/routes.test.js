@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { describe, test } from 'node:test';
 import { createEmailAddress } from '../../../test/helpers/customerFlows.js';
 import { connectSocket } from '../../../test/helpers/sockets.js';
@@ -182,6 +183,22 @@ describe('sessions', () => {
     const socket = await connectSocket(t, server.url, customer.token);
 
     await customer.post('/auth/logout');
+
+    assert.ok(await waitUntil(() => socket.disconnected));
+  });
+
+  test('has its socket closed by a log-out during the handshake', async t => {
+    const customer = await server.logIn();
+    server.app.io.use(async (socket, next) => {
+      if (socket.data.session.customerId === customer.id) {
+        const revocation = once(server.app.events, 'session:revoked');
+        await customer.post('/auth/logout');
+        await revocation;
+      }
+      next();
+    });
+
+    const socket = await connectSocket(t, server.url, customer.token);
 
     assert.ok(await waitUntil(() => socket.disconnected));
   });

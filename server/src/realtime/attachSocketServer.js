@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import { resumeSession } from '../auth/sessions.js';
+import { findSessionById, resumeSession } from '../auth/sessions.js';
 import { subscribeToEvents } from './events.js';
 import {
   AGENTS_ROOM,
@@ -30,6 +30,18 @@ function joinRooms(socket) {
   );
 }
 
+// 'session:revoked' misses a socket that is authenticated but not yet in its rooms.
+async function disconnectIfRevoked({ pool, logger }, socket) {
+  try {
+    if (!(await findSessionById(pool, socket.data.session.id))) {
+      socket.disconnect(true);
+    }
+  } catch (error) {
+    logger.warn(`Socket session check failed: ${error.message}`);
+    socket.conn.close();
+  }
+}
+
 /**
  * Adds `app.io`, which reaches this process's sockets, and `app.events`, which
  * emits what any process published.
@@ -41,6 +53,7 @@ export async function attachSocketServer(app, context) {
   });
   io.use((socket, next) => authenticateSocket(context, socket, next));
   io.on('connection', joinRooms);
+  io.on('connection', socket => disconnectIfRevoked(context, socket));
 
   const { events, closeSubscription } = await subscribeToEvents(context);
   events.on('session:revoked', ({ sessionId }) => {
