@@ -9,7 +9,7 @@ export const PRODUCT_CATEGORIES = [
   'other',
 ];
 
-/** The most pieces of one product in an order. */
+/** The highest quantity of one product in an order. */
 export const MAX_PRODUCT_QUANTITY = 10;
 
 /**

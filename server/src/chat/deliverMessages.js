@@ -27,14 +27,14 @@ async function deliverPage(db, request, rows) {
 
 /** The page after the id request.cursor or request.after, oldest first. */
 export async function getCatchUpPage({ pool }, request) {
-  const afterId = request.cursor || request.after;
+  const afterId = request.cursor ?? request.after;
   const rows = await listMessagesAfter(pool, request.customerId, afterId);
   return deliverPage(pool, request, rows);
 }
 
 /** The page before the id request.cursor, or the newest page. Newest first. */
 export async function getHistoryPage({ pool }, request) {
-  const beforeId = request.cursor || Number.MAX_SAFE_INTEGER;
+  const beforeId = request.cursor ?? Number.MAX_SAFE_INTEGER;
   const rows = await listMessagesBefore(pool, request.customerId, beforeId);
   return deliverPage(pool, request, rows);
 }

@@ -1,9 +1,6 @@
+import { numericCursorQuerySchema } from '../http/schemas.js';
 import { getCatchUpPage, getHistoryPage } from './deliverMessages.js';
-import {
-  catchUpQuerySchema,
-  historyQuerySchema,
-  messageListSchema,
-} from './schemas.js';
+import { catchUpQuerySchema, messageListSchema } from './schemas.js';
 
 function getPageRequest({ session, query }) {
   return { ...query, customerId: session.customerId, reader: 'customer' };
@@ -20,7 +17,7 @@ export default async function registerChatRoutes(app, { context }) {
 
   app.get('/chat/history', {
     schema: {
-      querystring: historyQuerySchema,
+      querystring: numericCursorQuerySchema,
       response: { 200: messageListSchema },
     },
     handler: request => getHistoryPage(context, getPageRequest(request)),

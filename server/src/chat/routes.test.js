@@ -50,14 +50,19 @@ test('starts at the first message when after is empty', async () => {
   assert.deepEqual(await listMessageBodies(customer, '?after='), ['1', '2']);
 });
 
-test('continues after 50 messages with nextCursor', async () => {
-  const customer = await createThread(52);
-  const { body } = await customer.get('/chat');
+for (const parameter of ['after', 'cursor']) {
+  test(`continues after 50 messages with nextCursor as ${parameter}`, async () => {
+    const customer = await createThread(52);
+    const { body } = await customer.get('/chat');
 
-  const bodies = await listMessageBodies(customer, `?after=${body.nextCursor}`);
+    const bodies = await listMessageBodies(
+      customer,
+      `?${parameter}=${body.nextCursor}`,
+    );
 
-  assert.deepEqual(bodies, ['51', '52']);
-});
+    assert.deepEqual(bodies, ['51', '52']);
+  });
+}
 
 test('pages the history from the newest message backwards', async () => {
   const customer = await createThread(52);

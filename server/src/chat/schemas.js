@@ -1,19 +1,15 @@
 import { z } from 'zod';
-import { createListSchema, idempotencyKeySchema } from '../http/schemas.js';
+import {
+  createListSchema,
+  idempotencyKeySchema,
+  numericCursorQuerySchema,
+} from '../http/schemas.js';
 
 export const messageIdSchema = z.int().nonnegative();
 
-/** A message id in a query string. An empty one reads as 0. */
-const messageCursorSchema = z.coerce.number().int().nonnegative();
-
 /** nextCursor continues as `after` or, like in every other list, as `cursor`. */
-export const catchUpQuerySchema = z.object({
-  after: messageCursorSchema.default(0),
-  cursor: messageCursorSchema.optional(),
-});
-
-export const historyQuerySchema = z.object({
-  cursor: messageCursorSchema.optional(),
+export const catchUpQuerySchema = numericCursorQuerySchema.extend({
+  after: z.coerce.number().int().nonnegative().default(0),
 });
 
 export const newMessageSchema = z.object({

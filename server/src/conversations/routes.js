@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { getCatchUpPage, getHistoryPage } from '../chat/deliverMessages.js';
 import { findMessageJpeg } from '../chat/queries.js';
-import {
-  catchUpQuerySchema,
-  historyQuerySchema,
-  messageIdSchema,
-} from '../chat/schemas.js';
+import { catchUpQuerySchema, messageIdSchema } from '../chat/schemas.js';
 import { NotFoundError } from '../errors.js';
-import { createListSchema, idParamsSchema } from '../http/schemas.js';
+import {
+  createListSchema,
+  idParamsSchema,
+  numericCursorQuerySchema,
+} from '../http/schemas.js';
 import { storePhoto } from '../photos/photos.js';
 import { photoUploadOptions } from '../photos/schemas.js';
 import {
@@ -61,7 +61,7 @@ export default async function registerConversationRoutes(app, { context }) {
     config: { auth: 'agent' },
     schema: {
       params: idParamsSchema,
-      querystring: historyQuerySchema,
+      querystring: numericCursorQuerySchema,
       response: { 200: agentMessageListSchema },
     },
     handler: request => getHistoryPage(context, getPageRequest(request)),

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { RequestError } from '../errors.js';
-import { createListSchema, idParamsSchema } from '../http/schemas.js';
+import {
+  createListSchema,
+  idParamsSchema,
+  numericCursorQuerySchema,
+} from '../http/schemas.js';
 import { sendPage } from '../http/sendPage.js';
 import { chooseReward } from './chooseReward.js';
 import { getReferralPage } from './customerReferrals.js';
@@ -15,7 +19,7 @@ const referralPageSchema = createListSchema(referralSchema).extend({
 export default async function registerReferralRoutes(app, { context }) {
   app.get('/referrals', {
     schema: {
-      querystring: z.object({ cursor: z.coerce.number().int().optional() }),
+      querystring: numericCursorQuerySchema,
       response: { 200: referralPageSchema },
     },
     handler: ({ session, query }) =>

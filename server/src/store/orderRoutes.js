@@ -1,8 +1,11 @@
-import { z } from 'zod';
 import { NotFoundError } from '../errors.js';
 import { describeSchemaIssue } from '../http/describeSchemaIssue.js';
 import { createPage, PAGE_QUERY_LIMIT } from '../http/paging.js';
-import { idempotencyHeadersSchema, idParamsSchema } from '../http/schemas.js';
+import {
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  numericCursorQuerySchema,
+} from '../http/schemas.js';
 import { STORE_PAGE_CONFIG } from './access.js';
 import { getCheckout, placeOrder } from './checkout.js';
 import { findOrder, listOrders } from './queries.js';
@@ -68,9 +71,7 @@ export async function registerOrderRoutes(app, { context }) {
 
   app.get('/store/orders', {
     config: STORE_PAGE_CONFIG,
-    schema: {
-      querystring: z.object({ cursor: z.coerce.number().int().optional() }),
-    },
+    schema: { querystring: numericCursorQuerySchema },
     handler: async ({ session: { customerId }, query }, reply) => {
       const orders = await listOrders(context.pool, {
         ...query,

@@ -96,7 +96,7 @@ test('serves artwork in a sandbox', async () => {
   );
 });
 
-test('rejects more than ten pieces of a product', async () => {
+test('rejects a quantity above ten', async () => {
   const store = await openStore(server, await server.logIn());
 
   assert.equal((await store.setQuantity('SMART-PLUG', 11)).status, 422);

@@ -4,6 +4,7 @@ import {
   idempotencyHeadersSchema,
   idParamsSchema,
   noContentSchema,
+  numericCursorQuerySchema,
 } from '../http/schemas.js';
 import { getWallet } from './getWallet.js';
 import { cancelVoucher, issueVoucher } from './vouchers.js';
@@ -39,7 +40,7 @@ const walletSchema = createListSchema(entrySchema).extend({
 export default async function registerWalletRoutes(app, { context }) {
   app.get('/wallet', {
     schema: {
-      querystring: z.object({ cursor: z.coerce.number().int().optional() }),
+      querystring: numericCursorQuerySchema,
       response: { 200: walletSchema },
     },
     handler: ({ session, query }) =>

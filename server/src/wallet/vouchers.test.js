@@ -154,3 +154,12 @@ for (const sql of [
     await assert.rejects(server.queryRows(sql), /append-only/);
   });
 }
+
+test('lists the first page for an empty cursor', async () => {
+  const customer = await server.logIn();
+  await creditWallet(server, customer, 50);
+
+  const { body } = await customer.get('/wallet?cursor=');
+
+  assert.equal(body.items.length, 1);
+});
