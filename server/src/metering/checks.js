@@ -6,19 +6,20 @@ const MAX_SILENT_DAY_COUNT = 2;
 const MAX_LISTED_METER_COUNT = 50;
 
 export default async function checkMeters({ pool, clock }) {
+  const today = toBerlinDate(clock.now());
   const meters = await queryRows(
     pool,
     `select id, meter_number, last_date, count(*) over () as total_count
      from contracts,
-       lateral (select max(date) as last_date from consumption_days where contract_id = contracts.id) as delivered
+       lateral (
+         select max(date) as last_date from consumption_days
+         where contract_id = contracts.id and date <= $1
+       ) as delivered
      where meter_type = 'smart' and status in ('active', 'cancelled')
-       and coalesce(last_date, start_date - 1) < $1
+       and coalesce(last_date, start_date - 1) < $2
      order by last_date nulls first, meter_number
-     limit $2`,
-    [
-      addDays(toBerlinDate(clock.now()), -MAX_SILENT_DAY_COUNT),
-      MAX_LISTED_METER_COUNT,
-    ],
+     limit $3`,
+    [today, addDays(today, -MAX_SILENT_DAY_COUNT), MAX_LISTED_METER_COUNT],
   );
   const findings = meters.map(
     ({ id, meterNumber, lastDate }) =>

@@ -1,4 +1,4 @@
-import { INTERVAL_MS, toWh } from '@arnika/domain';
+import { INTERVAL_MS, MINUTE_MS, toWh } from '@arnika/domain';
 import { ImportError, removeDuplicates } from '../imports/importFile.js';
 import { parseCsvTable, requireColumns } from '../imports/parseCsvTable.js';
 import { parseNumberColumn } from '../imports/parseNumberColumn.js';
@@ -15,6 +15,9 @@ const KWH_LIMITS = {
   isOptional: true,
 };
 
+// This many rows with none 15 minutes after another are of a coarser resolution.
+const MIN_COARSE_ROW_COUNT = 23;
+
 function joinConsecutiveIntervals(intervals) {
   const series = [];
   let nextStartMs = null;
@@ -28,6 +31,21 @@ function joinConsecutiveIntervals(intervals) {
     nextStartMs = startMs + INTERVAL_MS;
   }
   return series;
+}
+
+// Read as quarter hours, hourly totals would leave gaps that a settlement fills
+// with estimates, so that the energy is billed twice.
+function requireQuarterHourResolution(series, line) {
+  if (
+    series.length >= MIN_COARSE_ROW_COUNT &&
+    series.every(({ valuesWh }) => valuesWh.length === 1)
+  ) {
+    const minuteCount = (series[1].start - series[0].start) / MINUTE_MS;
+    throw new ImportError(
+      line,
+      `the rows are ${minuteCount} minutes apart, but each must be a quarter hour`,
+    );
+  }
 }
 
 /**
@@ -49,10 +67,12 @@ export function parseConsumptionFile(text) {
   if (intervals.length === 0) {
     throw new ImportError(table.headerLine, 'no interval follows the header');
   }
-  return joinConsecutiveIntervals(
+  const series = joinConsecutiveIntervals(
     removeDuplicates(intervals, {
       keyName: 'start',
       getKey: interval => interval.startMs,
     }),
   );
+  requireQuarterHourResolution(series, intervals[0].line);
+  return series;
 }

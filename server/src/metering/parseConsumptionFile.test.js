@@ -113,6 +113,18 @@ for (const [name, row, expectedCause] of [
   });
 }
 
+test('refuses a day of hourly values', () => {
+  const rows = Array.from(
+    { length: 24 },
+    (_, hour) => `01.07.2024 ${hour}:00;0,4`,
+  );
+
+  assert.throws(
+    () => parseRows(...rows),
+    /Line 2: the rows are 60 minutes apart/,
+  );
+});
+
 test('refuses a file without a kwh column', () => {
   assert.throws(
     () => parseConsumptionFile('start,wh\n2024-07-01T12:00Z,72'),

@@ -21,7 +21,7 @@ function groupByMeterNumber(contracts) {
   return contractsByMeter;
 }
 
-/** Cuts items into one delivery per day. A day outside every supply period has no contractId. */
+/** Splits items into one delivery per day. A day outside every supply period has no contractId. */
 function listDeliveries(items, contracts) {
   const contractsByMeter = groupByMeterNumber(contracts);
   return items.flatMap(item =>

@@ -1,6 +1,7 @@
 import {
   getDayStartRegister,
   getMeterIndex,
+  toBerlinDate,
   validateReading,
 } from '@arnika/domain';
 import { listRecentReadings, saveSmartReadings } from './queries.js';
@@ -55,7 +56,8 @@ function isRedundant(candidate, storedReading) {
 
 /**
  * Stores registers, which are `{ day, start, registerKwh }`, as smart readings.
- * Returns how many were left out because they contradict another day's reading.
+ * Returns how many were left out because their date is in the future or they
+ * contradict another date's reading.
  */
 export async function saveRegisters(db, registers, now) {
   if (registers.length === 0) {
@@ -63,6 +65,7 @@ export async function saveRegisters(db, registers, now) {
   }
   const candidates = listCandidateReadings(registers);
   const readingsByContractId = await loadReadingsByContractId(db, candidates);
+  const today = toBerlinDate(now);
   const acceptedReadings = [];
   let conflictCount = 0;
   for (const candidate of candidates) {
@@ -78,12 +81,11 @@ export async function saveRegisters(db, registers, now) {
       .filter(reading => reading.readAt < readAt)
       .slice(-1);
     const later = readings.filter(reading => reading.readAt > readAt);
-    if (
-      validateReading(
-        { ...candidate, confirmed: true },
-        { readings: [...earlier, ...later], today: readAt },
-      )
-    ) {
+    const violation = validateReading(
+      { ...candidate, confirmed: true },
+      { readings: [...earlier, ...later], today },
+    );
+    if (violation) {
       conflictCount += 1;
       continue;
     }

@@ -11,6 +11,7 @@ let customer;
 
 beforeEach(async () => {
   customer = await server.signUp(DYNAMIC_ORDER);
+  server.context.clock.set('2024-01-11T12:00:00Z');
 });
 
 /** Posts one item of 100 Wh for each entry of `{ 'YYYY-MM-DDTHH:mm': registerKwh }`, in winter time. */
@@ -70,4 +71,10 @@ test('stores the intervals but not a register value below an earlier reading', a
 
   assert.deepEqual([body.newCount, body.conflictingRegisterCount], [1, 1]);
   assert.deepEqual(await listReadings(), [['2024-01-05', 500, 'smart']]);
+});
+
+test('stores no reading for a register value with a future date', async () => {
+  await postRegisters({ '2024-01-12T00:00': 500 });
+
+  assert.deepEqual(await listReadings(), []);
 });
