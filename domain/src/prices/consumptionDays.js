@@ -13,7 +13,7 @@ import { listDayPricesCt } from './customerPrices.js';
 
 export const INTERVALS_PER_HOUR = HOUR_MS / INTERVAL_MS;
 
-/** Cuts consecutive quarter hours from the instant start into consumption days. */
+/** Splits consecutive quarter hours from the instant start into consumption days. */
 export function splitIntoConsumptionDays({ start, valuesWh }) {
   const startMs = new Date(start).getTime();
   const days = [];

@@ -33,17 +33,14 @@ export function calculateCustomerPriceCt(
 }
 
 /** What a contract pays per kWh in each hour of date, given that day's hourlyPrices; null where unpublished. */
-export function listDayPricesCt({ contract, priceCaps }, date, hourlyPrices) {
-  const dayStart = getDayStart(date);
-  const defaultPriceCt =
-    contract.tariff === 'fixed' ? contract.workPriceCt : null;
+export function listDayPricesCt(terms, date, hourlyPrices) {
+  const { tariff, workPriceCt } = terms.contract;
+  const dayStartMs = getDayStart(date).getTime();
+  const defaultPriceCt = tariff === 'fixed' ? workPriceCt : null;
   const pricesCt = new Array(countHours(date)).fill(defaultPriceCt);
   for (const hourlyPrice of hourlyPrices) {
-    const hourIndex = (hourlyPrice.start - dayStart) / HOUR_MS;
-    pricesCt[hourIndex] = calculateCustomerPriceCt(
-      { contract, priceCaps },
-      hourlyPrice,
-    );
+    const hourIndex = (hourlyPrice.start - dayStartMs) / HOUR_MS;
+    pricesCt[hourIndex] = calculateCustomerPriceCt(terms, hourlyPrice);
   }
   return pricesCt;
 }

@@ -1,4 +1,8 @@
-import { INTERVALS_PER_HOUR, listBerlinHours } from '@arnika/domain';
+import {
+  INTERVALS_PER_HOUR,
+  listBerlinHours,
+  MICRO_CT_PER_EUR,
+} from '@arnika/domain';
 import { translateKey } from '../i18n/translateKey.js';
 
 // What a spreadsheet in that language opens without asking.
@@ -9,14 +13,16 @@ const DIALECTS = {
 const LINE_BREAK = '\r\n';
 const MINUTES = ['00', '15', '30', '45'];
 
-/** Writes the whole number units / 10^decimalCount without rounding. */
-function formatDecimal(units, decimalCount, decimalMark) {
+/** Writes the integer units / scale without rounding. scale is a power of ten. */
+function formatDecimal(units, scale, decimalMark) {
   if (units === null) {
     return '';
   }
-  const digits = String(Math.abs(units)).padStart(decimalCount + 1, '0');
-  const sign = units < 0 ? '-' : '';
-  return `${sign}${digits.slice(0, -decimalCount)}${decimalMark}${digits.slice(-decimalCount)}`;
+  const magnitude = Math.abs(units);
+  const integerPart = Math.floor(magnitude / scale);
+  // Adding scale keeps the fraction's leading zeros.
+  const fractionPart = String(scale + (magnitude % scale)).slice(1);
+  return `${units < 0 ? '-' : ''}${integerPart}${decimalMark}${fractionPart}`;
 }
 
 // Every cell is a time or a number, so none needs quoting.
@@ -27,17 +33,20 @@ function formatDay(
   const lines = [];
   listBerlinHours(date).forEach(({ hour, offset }, hourIndex) => {
     const priceMilliCt = pricesMilliCt[hourIndex] ?? null;
-    const priceCt = formatDecimal(priceMilliCt, 3, decimalMark);
+    const startPrefix = `${date}T${hour}:`;
+    const startSuffix = offset + delimiter;
+    const priceCell =
+      delimiter + formatDecimal(priceMilliCt, 1000, decimalMark) + delimiter;
     MINUTES.forEach((minute, index) => {
       const valueWh = valuesWh[hourIndex * INTERVALS_PER_HOUR + index];
       const costMicroCt =
         valueWh === null || priceMilliCt === null
           ? null
           : valueWh * priceMilliCt;
-      const kwh = formatDecimal(valueWh, 3, decimalMark);
-      const costEur = formatDecimal(costMicroCt, 8, decimalMark);
+      const kwh = formatDecimal(valueWh, 1000, decimalMark);
+      const costEur = formatDecimal(costMicroCt, MICRO_CT_PER_EUR, decimalMark);
       lines.push(
-        `${date}T${hour}:${minute}${offset}${delimiter}${kwh}${delimiter}${priceCt}${delimiter}${costEur}`,
+        startPrefix + minute + startSuffix + kwh + priceCell + costEur,
       );
     });
   });

@@ -21,7 +21,9 @@ export async function savePricedDays(db, contracts, days) {
   await upsertDays(
     db,
     days.map(day => ({
-      ...day,
+      contractId: day.contractId,
+      date: day.date,
+      valuesWh: day.valuesWh,
       ...priceConsumptionDay(
         termsByContractId.get(day.contractId),
         day,
