@@ -16,7 +16,7 @@ export async function createFakeDeviceProvider({ pool, clock }) {
   const authorizationServer = await createAuthorizationServer({ pool, clock });
   const deviceStore = await createDeviceStore({ pool, clock });
 
-  async function reachDevice({ accessToken, externalId, signal }) {
+  async function requireOnlineDevice({ accessToken, externalId, signal }) {
     const account = await authorizationServer.requireAccount(accessToken);
     const device = await deviceStore.findDevice(externalId);
     if (device?.account !== account || !device.online) {
@@ -30,7 +30,7 @@ export async function createFakeDeviceProvider({ pool, clock }) {
 
   async function runCommand(request, changes) {
     const { externalId, isFailing, isAsleep, wakesAtMs } =
-      await reachDevice(request);
+      await requireOnlineDevice(request);
     if (isFailing) {
       throw new DeviceProviderError('refused', `externalId ${externalId}`);
     }
@@ -70,7 +70,8 @@ export async function createFakeDeviceProvider({ pool, clock }) {
       }));
     },
 
-    getState: async request => getReportedState(await reachDevice(request)),
+    getState: async request =>
+      getReportedState(await requireOnlineDevice(request)),
 
     setClimate: ({ mode, targetC, ...request }) =>
       runCommand(request, { mode, targetC }),

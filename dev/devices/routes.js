@@ -72,16 +72,16 @@ export default async function registerFakeVendorRoutes(app, { context }) {
       ]),
     },
     handler: async ({ query, body: { decision, account } }, reply) => {
-      const answer = new URLSearchParams({ state: query.state });
+      const callbackQuery = new URLSearchParams({ state: query.state });
       if (decision === 'allow') {
         await deviceStore.addAccountDevices(account);
         const code = await authorizationServer.issueCode({ ...query, account });
-        answer.set('code', code);
+        callbackQuery.set('code', code);
       } else {
-        answer.set('error', 'access_denied');
+        callbackQuery.set('error', 'access_denied');
       }
       const { pathname } = new URL(query.redirectUri);
-      return reply.redirect(`${pathname}?${answer}`, 303);
+      return reply.redirect(`${pathname}?${callbackQuery}`, 303);
     },
   });
 

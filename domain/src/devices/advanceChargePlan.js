@@ -28,14 +28,14 @@ function isTargetMet(plan, { previousCar, car, now }) {
   return hasDeparted || car.batteryPct >= targetPct - BATTERY_TOLERANCE_PCT;
 }
 
-/** Moves a past readyBy to its next day, unless the car is still catching up. */
+/** Moves a past readyBy to its next day, unless the car is still charging. */
 function repeatDaily(plan, observation) {
   const { car, now } = observation;
-  const isCatchingUp =
+  const isStillCharging =
     car.isCharging &&
     plan.session !== null &&
     [null, 'too_slow'].includes(plan.failureReason);
-  if (now < plan.readyBy || isCatchingUp) {
+  if (now < plan.readyBy || isStillCharging) {
     return plan;
   }
   const readyBy = getNextReadyBy(plan.readyTime, now);

@@ -15,7 +15,7 @@ export function getChargingDurationMs(energyKwh, powerKw) {
   return Math.max(0, Math.round((energyKwh / powerKw) * HOUR_MS));
 }
 
-/** Cuts the durationMs from the instant start at each full hour. */
+/** Splits the durationMs from the instant start at each full hour. */
 export function splitIntoSlots(start, durationMs, hourlyPrices) {
   const pricesByStartMs = new Map(
     hourlyPrices.map(price => [new Date(price.start).getTime(), price]),

@@ -8,7 +8,7 @@ import {
   requireOwnDevice,
 } from '../devices/deviceAccess.js';
 import { getDeviceView } from '../devices/deviceViews.js';
-import { explainProviderError } from '../deviceVendors/callProvider.js';
+import { toConflictError } from '../deviceVendors/callProvider.js';
 import { ConflictError, NotFoundError, throwIfInvalid } from '../errors.js';
 import { createPage, PAGE_QUERY_LIMIT } from '../http/paging.js';
 import { findPlan, listCharges, sumCharges } from './queries.js';
@@ -26,38 +26,35 @@ export async function getPlan(context, deviceKey) {
   return plan;
 }
 
-/** Saves `{ readyBy, targetPct }` and plans. The worker retries a car that does not answer. */
+/** Saves `{ readyBy, targetPct }` and plans. The worker retries a car that does not respond. */
 export async function saveChargeSettings(context, deviceKey, settings) {
-  const target = await authorizeDeviceControl(context, deviceKey, 'ev');
+  const device = await authorizeDeviceControl(context, deviceKey, 'ev');
   throwIfInvalid(validateChargeSettings(settings, context.clock.now()));
-  await syncCar(context, target, plan => applyChargeSettings(plan, settings));
+  await syncCar(context, device, plan => applyChargeSettings(plan, settings));
   return getPlan(context, deviceKey);
 }
 
 export async function stopSmartCharging(context, deviceKey) {
-  const { device } = await authorizeDeviceControl(context, deviceKey, 'ev');
+  const device = await authorizeDeviceControl(context, deviceKey, 'ev');
   await releaseCar(context, device);
 }
 
 async function authorizePlanOverride(context, deviceKey) {
-  const target = await authorizeDeviceControl(context, deviceKey, 'ev');
-  if (!(await findPlan(context.pool, target.device.id))) {
+  const device = await authorizeDeviceControl(context, deviceKey, 'ev');
+  if (!(await findPlan(context.pool, device.id))) {
     throw new ConflictError({ code: 'NO_CHARGE_PLAN' });
   }
-  return target;
+  return device;
 }
 
 /** "Charge now". Throws a 409 that says why, and keeps the plan, if the car does not start. */
 export async function startImmediateCharging(context, deviceKey) {
-  const target = await authorizePlanOverride(context, deviceKey);
-  const report = await syncCar(context, target, setOverride);
+  const device = await authorizePlanOverride(context, deviceKey);
+  const report = await syncCar(context, device, setOverride);
   // A sleeping car is waking up, and the worker repeats the command.
   if (report.error && report.error.reason !== 'asleep') {
-    await recordCarReport(context, target, {
-      report,
-      changePlan: clearOverride,
-    });
-    throw explainProviderError(report.error);
+    await recordCarReport(context, device, report, clearOverride);
+    throw toConflictError(report.error);
   }
   const { state, plan } = await getDeviceView(context, deviceKey);
   if (!plan?.isImmediate) {
@@ -70,8 +67,8 @@ export async function startImmediateCharging(context, deviceKey) {
 
 /** Undoes "Charge now". */
 export async function returnToPlan(context, deviceKey) {
-  const target = await authorizePlanOverride(context, deviceKey);
-  await syncCar(context, target, clearOverride);
+  const device = await authorizePlanOverride(context, deviceKey);
+  await syncCar(context, device, clearOverride);
   return getPlan(context, deviceKey);
 }
 

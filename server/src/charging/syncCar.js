@@ -63,8 +63,9 @@ async function advancePlan(db, previousPlan, step) {
 /** Stores a report, advances the plan, and returns the command that the car needs, or null. */
 export function recordCarReport(
   { pool, clock },
-  { device: { id }, contract },
-  { report, changePlan },
+  { id, contract },
+  report,
+  changePlan,
 ) {
   return runTransaction(pool, async db => {
     const previousDevice = await lockDevice(db, id);
@@ -87,26 +88,17 @@ export function recordCarReport(
 }
 
 /**
- * Reads a car's state, advances its plan, and starts or stops it. target is
- * `{ device, contract }`; the optional changePlan maps the stored plan first.
- * It holds no database connection while the vendor answers, and resolves to the
- * last report.
+ * Reads a car's state, advances its plan, starts or stops it, and resolves to
+ * the last report. device includes its `contract`. The optional changePlan maps
+ * the stored plan first. No database connection is held during a vendor call.
  */
-export async function syncCar(context, target, changePlan) {
-  const report = await callDevice(context, target.device, 'getState');
-  const command = await recordCarReport(context, target, {
-    report,
-    changePlan,
-  });
+export async function syncCar(context, device, changePlan) {
+  const report = await callDevice(context, device, 'getState');
+  const command = await recordCarReport(context, device, report, changePlan);
   if (!command) {
     return report;
   }
-  const commandReport = await callDevice(
-    context,
-    target.device,
-    'setCharging',
-    command,
-  );
-  await recordCarReport(context, target, { report: commandReport });
-  return commandReport;
+  const nextReport = await callDevice(context, device, 'setCharging', command);
+  await recordCarReport(context, device, nextReport);
+  return nextReport;
 }

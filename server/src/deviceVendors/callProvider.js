@@ -53,7 +53,7 @@ export async function callProvider(context, vendor, methodName, request) {
 }
 
 /** The 409 that explains a DeviceProviderError to the customer, or else error itself. */
-export function explainProviderError(error) {
+export function toConflictError(error) {
   return error instanceof DeviceProviderError
     ? new ConflictError({ code: ERROR_CODES[error.reason] })
     : error;

@@ -28,7 +28,7 @@ export default async function registerDeviceLinkRoutes(app, { context }) {
     },
   });
 
-  // The page changes nothing: it hands the vendor's answer to the app.
+  // The page changes nothing: it passes the authorization response to the app.
   app.get(CALLBACK_PATH, {
     config: { auth: 'public' },
     schema: {

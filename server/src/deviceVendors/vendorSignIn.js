@@ -14,11 +14,7 @@ import {
   hashToken,
   hashWithKey,
 } from '../security/secrets.js';
-import {
-  callProvider,
-  explainProviderError,
-  findProvider,
-} from './callProvider.js';
+import { callProvider, toConflictError, findProvider } from './callProvider.js';
 import { vendorDeviceSchema } from './deviceProvider.js';
 import { encryptTokens } from './linkTokens.js';
 import {
@@ -81,19 +77,19 @@ async function fetchVendorAccount(context, vendor, { state, code }) {
   } catch (error) {
     throw error.reason === 'unauthorized'
       ? new ValidationError({ code: 'DEVICE_SIGN_IN_EXPIRED', field: 'code' })
-      : explainProviderError(error);
+      : toConflictError(error);
   }
 }
 
 // Another customer who had the device, such as a car's previous owner, loses it.
 async function connectDevice(db, link, device, now) {
-  const previous = await deleteDeviceOfOtherCustomer(
+  const deletedDevice = await deleteDeviceOfOtherCustomer(
     db,
     link,
     device.externalId,
   );
-  if (previous) {
-    await deleteUnusedLinks(db, previous.customerId);
+  if (deletedDevice) {
+    await deleteUnusedLinks(db, deletedDevice.customerId);
   }
   await saveLinkedDevice(db, link, device, now);
 }

@@ -25,13 +25,10 @@ export async function requireOwnDevice(db, { customerId, deviceId }) {
   return device;
 }
 
-/** `{ device, contract }` if the customer may now control this device as one of kind. */
-export async function authorizeDeviceControl(
-  context,
-  { customerId, deviceId },
-  kind,
-) {
-  const device = await requireOwnDevice(context.pool, { customerId, deviceId });
+/** The device with its `contract`, if the customer may now control it as one of kind. */
+export async function authorizeDeviceControl(context, deviceKey, kind) {
+  const { customerId } = deviceKey;
+  const device = await requireOwnDevice(context.pool, deviceKey);
   if (kind && device.kind !== kind) {
     throw new ConflictError({ code: 'DEVICE_KIND_MISMATCH' });
   }
@@ -40,7 +37,10 @@ export async function authorizeDeviceControl(
     maxCount: MAX_CONTROL_COUNT_PER_MINUTE,
     windowMs: MINUTE_MS,
   });
-  return { device, contract: await requireDeviceContract(context, customerId) };
+  return {
+    ...device,
+    contract: await requireDeviceContract(context, customerId),
+  };
 }
 
 /** The `{ customerId, deviceId }` of a request to /devices/:id or below. */

@@ -35,7 +35,7 @@ export function applyReport(device, { state, error }, now) {
     : { ...device, online: true, state, lastSeenAt: now };
 }
 
-/** Saves a device, and tells the customer's apps if it differs from previousDevice. */
+/** Saves a device, and notifies the customer's apps if it differs from previousDevice. */
 export async function saveReportedDevice(db, previousDevice, device) {
   await saveDeviceState(db, device);
   if (

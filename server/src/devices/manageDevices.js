@@ -8,9 +8,9 @@ import { getDeviceView } from './deviceViews.js';
 import { deleteDevice, saveDeviceName } from './queries.js';
 import { syncDevice } from './syncDevices.js';
 
-/** Syncs a device ahead of its turn. */
+/** Syncs a device before its nextSyncAt. */
 export async function refreshDevice(context, deviceKey) {
-  const { device } = await authorizeDeviceControl(context, deviceKey);
+  const device = await authorizeDeviceControl(context, deviceKey);
   await syncDevice(context, device);
   return getDeviceView(context, deviceKey);
 }

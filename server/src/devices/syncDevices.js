@@ -25,7 +25,7 @@ export async function syncDevice(context, device) {
     const nextSyncAt = addMilliseconds(now, CONTRACT_RECHECK_INTERVAL_MS);
     await saveDeviceState(pool, { ...device, online: false, nextSyncAt });
   } else if (device.kind === 'ev') {
-    await syncCar(context, { device, contract });
+    await syncCar(context, { ...device, contract });
   } else {
     await syncHvacUnit(context, device);
   }

@@ -9,7 +9,7 @@ import { authorizeDeviceControl } from '../devices/deviceAccess.js';
 import { publishDeviceChanges } from '../devices/deviceEvents.js';
 import { getDeviceView } from '../devices/deviceViews.js';
 import { advanceSyncTimes, lockDevice } from '../devices/queries.js';
-import { explainProviderError } from '../deviceVendors/callProvider.js';
+import { toConflictError } from '../deviceVendors/callProvider.js';
 import { NotFoundError, throwIfInvalid } from '../errors.js';
 import {
   listScheduleEntries,
@@ -18,9 +18,9 @@ import {
 } from './queries.js';
 import { sendClimateCommand } from './syncHvacUnit.js';
 
-/** Sets a unit's mode, its targetC or both. Throws a 409 that says why if it does not obey. */
+/** Sets a unit's mode, its targetC or both. Throws a 409 that says why if the command fails. */
 export async function setClimate(context, deviceKey, settings) {
-  const { device } = await authorizeDeviceControl(context, deviceKey, 'hvac');
+  const device = await authorizeDeviceControl(context, deviceKey, 'hvac');
   if (settings.targetC !== undefined) {
     throwIfInvalid(validateTargetC(settings.targetC));
   }
@@ -29,7 +29,7 @@ export async function setClimate(context, deviceKey, settings) {
     ...settings,
   });
   if (error) {
-    throw explainProviderError(error);
+    throw toConflictError(error);
   }
   return getDeviceView(context, deviceKey);
 }
@@ -64,7 +64,7 @@ async function replaceSchedule(db, deviceId, entries, now) {
 
 /** Replaces a unit's schedule, which takes effect with its next entry. */
 export async function saveSchedule(context, deviceKey, entries) {
-  const { device } = await authorizeDeviceControl(context, deviceKey, 'hvac');
+  const device = await authorizeDeviceControl(context, deviceKey, 'hvac');
   throwIfInvalid(validateSchedule(entries));
   await runTransaction(context.pool, db =>
     replaceSchedule(db, device.id, entries, context.clock.now()),

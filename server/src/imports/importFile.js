@@ -3,7 +3,7 @@ import { OperatorError } from '../errors.js';
 
 const MAX_FILE_MB = 32;
 
-/** Refuses a file for what stands on one of its lines. */
+/** Refuses a file for the content of one line. */
 export class ImportError extends OperatorError {
   constructor(line, cause) {
     super(`Line ${line}: ${cause}. Nothing was imported.`);

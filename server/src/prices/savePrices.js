@@ -7,7 +7,7 @@ import { lockPricesForUpdate, upsertHourlyPrices } from './queries.js';
 
 /**
  * Stores hourlyPrices, reprices the unsettled consumption of the days whose
- * prices changed, and tells the apps and the charging planner.
+ * prices changed, notifies the apps and queues the replanning of cars.
  */
 export function savePrices({ pool, printProgress }, hourlyPrices) {
   return runTransaction(pool, async db => {

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { CUSTOMERS_ROOM, getCustomerRoom } from '../realtime/rooms.js';
 
-// Each app answers with GET /prices, so they are told at 500 a second.
+// Each event causes a GET /prices, so the rate is limited to 500 sockets a second.
 const BATCH_SIZE = 10;
 const BATCH_DELAY_MS = 20;
 
