@@ -75,6 +75,14 @@ test('lists a reading typed with a decimal comma', async () => {
   expect(await screen.findByText('1,234.5 kWh')).toBeVisible();
 });
 
+test('shows the usage since the previous reading', async () => {
+  await openReadings();
+
+  await saveValue('1200');
+
+  expect(await screen.findByText('+200 kWh')).toBeVisible();
+});
+
 test('shows a future date as an error', async () => {
   await openReadings();
   await enterValue('1200');
@@ -159,7 +167,7 @@ test('lets the customer correct a queued reading that the server refused', async
   await addReadings(customer, { '2023-11-30': 1250 });
   await app.goOnline();
 
-  await pressButton('Correct');
+  await pressButton('Edit value');
   await fillField('Meter reading', '1260');
   await pressButton('Save reading');
 

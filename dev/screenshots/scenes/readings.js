@@ -12,6 +12,17 @@ export default [
     run: ({ openScreen }) => openScreen('Readings'),
   },
   {
+    name: 'readings-list-smart',
+    login: 'smart',
+    run: ({ openScreen }) => openScreen('Readings'),
+  },
+  {
+    name: 'readings-requested',
+    login: 'overdue',
+    run: ({ customer, openScreen }) =>
+      openScreen('AddReading', { requestedDate: customer.contract.startDate }),
+  },
+  {
     name: 'readings-empty',
     login: 'new',
     run: ({ openScreen }) => openScreen('Readings'),
@@ -19,9 +30,9 @@ export default [
   {
     name: 'readings-details',
     login: 'standard',
-    async run({ t, page, openScreen }) {
+    async run({ page, openScreen }) {
       await openScreen('Readings');
-      await page.getByText(t('readings.origin.customer')).first().click();
+      await page.getByText(/^\+\d/).first().click();
     },
   },
   {

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, SectionCard } from '../../components';
+import { Banner, Button, Screen, SectionCard } from '../../components';
 import { useFormat } from '../../i18n/useFormat';
 import { getToday } from '../../stores/clock';
 import { discardItem, useQueueItems } from '../../stores/offlineQueue';
@@ -29,20 +29,23 @@ function useKnownReadings(lastReading) {
     );
 }
 
-/** With the route parameter rejectedReading, it corrects that queued reading. */
+/**
+ * The param `rejectedReading` is a queued reading to correct. `requestedDate` is
+ * the day of an opening or closing reading.
+ */
 export default function AddReadingScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatNumber, parseDecimalInput } = useFormat();
   const { data: home } = useHome();
   const knownReadings = useKnownReadings(home?.lastReading);
-  const rejectedReading = route.params?.rejectedReading;
+  const { rejectedReading, requestedDate } = route.params ?? {};
   const photoPicker = usePhotoPicker(rejectedReading?.photoBase64);
   const form = useForm({
     defaultValues: {
       valueKwh: rejectedReading
         ? formatNumber(rejectedReading.valueKwh, 0, 3)
         : '',
-      readAt: rejectedReading?.readAt ?? getToday(),
+      readAt: rejectedReading?.readAt ?? requestedDate ?? getToday(),
       // Holds no value; it lets the form show the server's refusal of the photo.
       photo: null,
     },
@@ -85,16 +88,19 @@ export default function AddReadingScreen({ navigation, route }) {
         />
       }
     >
+      {requestedDate && (
+        <Banner message={t('readings.form.requestedDate', { requestedDate })} />
+      )}
       <SectionCard
         title={t('readings.form.meter', {
-          meterNumber: home?.contract.meterNumber ?? '',
+          meterNumber: home?.readingContract.meterNumber ?? '',
         })}
         icon="counter"
       >
         <ReadingFields
           form={form}
           lastReading={knownReadings.at(-1)}
-          settledUntil={home?.contract.settledUntil}
+          settledUntil={home?.readingContract.settledUntil}
         />
       </SectionCard>
       <PhotoCard

@@ -32,16 +32,16 @@ export default function ReadingAlerts({ readingRequest }) {
   if (!readingRequest) {
     return null;
   }
+  const { reason, date } = readingRequest;
+  const formParams = reason === 'outdated' ? {} : { requestedDate: date };
   return (
     <Banner
       tone="warning"
       icon="counter"
-      message={t(`readings.alerts.${readingRequest.reason}`, {
-        date: readingRequest.date,
-      })}
+      message={t(`readings.alerts.${reason}`, { date })}
       action={{
         label: t('readings.alerts.enter'),
-        onPress: () => navigation.navigate('AddReading'),
+        onPress: () => navigation.navigate('AddReading', formParams),
       }}
     />
   );

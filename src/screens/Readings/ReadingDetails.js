@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { resolveApiUrl } from '../../api/client';
 import { deleteReading } from '../../api/readings';
-import { Button, KeyValueRow } from '../../components';
+import { Button, Card, Figure, KeyValueRow } from '../../components';
 import { colors, radii } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -37,18 +37,23 @@ export default function ReadingDetails({ reading, onDeleted }) {
 
   return (
     <>
-      <KeyValueRow
-        label={t('readings.form.value')}
-        value={formatKwh(reading.valueKwh)}
-      />
-      <KeyValueRow
-        label={t('readings.form.date')}
-        value={formatDate(reading.readAt, 'longDate')}
-      />
-      <KeyValueRow
-        label={t('readings.source')}
-        value={t(`readings.origin.${reading.origin}`)}
-      />
+      <Figure value={formatKwh(reading.valueKwh)} />
+      <Card>
+        <KeyValueRow
+          label={t('readings.form.date')}
+          value={formatDate(reading.readAt, 'longDate')}
+        />
+        <KeyValueRow
+          label={t('readings.source')}
+          value={t(`readings.origin.${reading.origin}`)}
+        />
+        {reading.usedKwh !== null && (
+          <KeyValueRow
+            label={t('readings.sincePrevious')}
+            value={t('readings.increase', reading)}
+          />
+        )}
+      </Card>
       {reading.photoPath && (
         <RemoteImage
           accessible

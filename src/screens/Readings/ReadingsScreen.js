@@ -1,40 +1,23 @@
-import { hasUnsettledSupply } from '@arnika/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  ListRow,
   ResourceList,
   Screen,
   Sheet,
 } from '../../components';
-import { useFormat } from '../../i18n/useFormat';
 import { useQueueItems } from '../../stores/offlineQueue';
-import { useHome } from '../../stores/useHome';
+import { addUsedKwh } from './addUsedKwh';
 import QueuedReadingRow from './QueuedReadingRow';
 import ReadingDetails from './ReadingDetails';
+import ReadingRow from './ReadingRow';
+import { useCanAddReading } from './useCanAddReading';
 import { useReadings } from './useReadings';
-
-function ReadingRow({ reading, onPress }) {
-  const { t } = useTranslation();
-  const { formatKwh } = useFormat();
-  return (
-    <ListRow
-      icon={reading.photoPath ? 'camera-outline' : 'counter'}
-      title={formatKwh(reading.valueKwh)}
-      caption={t('readings.caption', {
-        date: reading.readAt,
-        origin: t(`readings.origin.${reading.origin}`),
-      })}
-      onPress={onPress}
-    />
-  );
-}
 
 export default function ReadingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const contract = useHome().data?.contract;
+  const canAddReading = useCanAddReading();
   const readings = useReadings();
   const queueItems = useQueueItems('reading');
   // The reading stays selected while the sheet slides out.
@@ -52,8 +35,7 @@ export default function ReadingsScreen({ navigation }) {
       title={t('readings.title')}
       isScrollable={false}
       footer={
-        contract &&
-        hasUnsettledSupply(contract) && (
+        canAddReading && (
           <Button
             icon="plus"
             label={t('readings.add')}
@@ -64,6 +46,7 @@ export default function ReadingsScreen({ navigation }) {
     >
       <ResourceList
         resource={readings}
+        items={addUsedKwh(readings.data?.items ?? [])}
         header={
           queueItems.length > 0 &&
           queueItems.map(item => (
