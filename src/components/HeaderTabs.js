@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, LIMITED_FONT_SCALE, sizes, spacing } from '../constants';
 import AppText from './AppText';
 import Row from './Row';
@@ -8,7 +8,8 @@ import ScalePressable from './ScalePressable';
 export default function HeaderTabs({ options, value, onChange }) {
   return (
     <Row
-      accessibilityRole="tablist"
+      // VoiceOver has no trait for tablist, and Android rejects tabbar.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       gap={0}
       align="stretch"
       style={styles.tabs}

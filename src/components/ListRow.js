@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants';
 import AppText from './AppText';
 import Caption from './Caption';
@@ -9,9 +9,7 @@ import IconTile from './IconTile';
 import { IsInListGroupContext } from './ListGroup';
 import Row from './Row';
 import StatusPill from './StatusPill';
-
-// Below this a smaller icon leaves room for words such as "Jahresabrechnung".
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 /**
  * At the right stand value, status ({ label, tone }) or any trailing element;
@@ -32,7 +30,8 @@ export default function ListRow({
   ...cardProps
 }) {
   const isInGroup = useContext(IsInListGroupContext);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  // A smaller icon leaves room for words such as "Jahresabrechnung".
+  const isNarrow = useIsNarrowWindow();
   const hasDetail = Boolean(value || status);
   return (
     <Card

@@ -7,9 +7,15 @@ import StaleNotice from './StaleNotice';
 
 /**
  * Renders children(data) for a useResource result, below a StaleNotice. Without
- * data it renders a Skeleton, or the error with a retry button.
+ * data it renders a Skeleton, or the error with a retry button. A screen that
+ * has its StaleNotice further up passes isNoticeHidden.
  */
-export default function ResourceView({ resource, skeletonHeights, children }) {
+export default function ResourceView({
+  resource,
+  skeletonHeights,
+  isNoticeHidden = false,
+  children,
+}) {
   const { t } = useTranslation();
   const [retry, isRetrying] = useAsyncAction(resource.refresh);
   const { data, error } = resource;
@@ -17,7 +23,7 @@ export default function ResourceView({ resource, skeletonHeights, children }) {
   if (data !== undefined) {
     return (
       <>
-        <StaleNotice resource={resource} />
+        {!isNoticeHidden && <StaleNotice resource={resource} />}
         {children(data)}
       </>
     );

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   group: { flexWrap: 'wrap' },
   target: {
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
   },

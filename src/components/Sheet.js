@@ -5,7 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants';
 import { useAndroidBack } from '../utils/useAndroidBack';
@@ -46,6 +46,7 @@ export default function Sheet({ isOpen, title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const titleRef = useRef(null);
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
@@ -65,6 +66,13 @@ export default function Sheet({ isOpen, title, onClose, children }) {
     }
   });
 
+  // A screen reader would otherwise stay on the screen behind the sheet.
+  const focusTitle = useStableCallback(snapPointIndex => {
+    if (snapPointIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  });
+
   useAndroidBack(isOpen, onClose);
 
   return (
@@ -77,6 +85,7 @@ export default function Sheet({ isOpen, title, onClose, children }) {
       handleComponent={Handle}
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.sm}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -91,6 +100,7 @@ export default function Sheet({ isOpen, title, onClose, children }) {
         >
           <Row>
             <AppText
+              ref={titleRef}
               accessibilityRole="header"
               variant="heading"
               style={styles.title}

@@ -21,8 +21,11 @@ function getStaleReason({ error, isSlow }, isOnline) {
   return isSlow ? 'slow' : null;
 }
 
-/** Says when a resource was last updated, while it can't be refreshed promptly. */
-export default function StaleNotice({ resource, style }) {
+/**
+ * Says when a resource was last updated, while it can't be refreshed promptly.
+ * offlineNote is a sentence that follows while the phone is offline.
+ */
+export default function StaleNotice({ resource, offlineNote, style }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const reason = getStaleReason(resource, useIsOnline());
@@ -33,10 +36,12 @@ export default function StaleNotice({ resource, style }) {
 
   const isToday = toBerlinDate(updatedAt) === getToday();
   const time = formatDate(updatedAt, isToday ? 'time' : 'dateTime');
+  const message = t(`common.stale.${reason}`, { time });
+  const hasNote = reason === 'offline' && Boolean(offlineNote);
   return (
     <Banner
       icon={REASON_ICONS[reason]}
-      message={t(`common.stale.${reason}`, { time })}
+      message={hasNote ? `${message}. ${offlineNote}` : message}
       style={style}
     />
   );

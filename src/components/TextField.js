@@ -7,8 +7,12 @@ import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import { IsInSheetContext } from './Sheet';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
-/** isLarge is for a screen's one amount. Other props, and ref, go to TextInput. */
+/**
+ * isLarge is for a screen's one amount. isLong fits a value such as an IBAN into
+ * a narrow window. Other props, and ref, go to TextInput.
+ */
 export default function TextField({
   label,
   hint,
@@ -16,12 +20,14 @@ export default function TextField({
   icon,
   unit,
   isLarge = false,
+  isLong = false,
   onFocus,
   onBlur,
   style,
   ...inputProps
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
@@ -58,6 +64,7 @@ export default function TextField({
         style={[
           styles.input,
           isLarge && styles.large,
+          isLong && isNarrow && styles.compact,
           inputProps.multiline && styles.multiline,
         ]}
         {...inputProps}
@@ -79,5 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   large: { fontFamily: fonts.bold, fontSize: 28 },
+  compact: { fontSize: 14 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

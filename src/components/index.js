@@ -29,6 +29,7 @@ export { default as ListGroup } from './ListGroup';
 export { default as ListRow } from './ListRow';
 export { default as Logo } from './Logo';
 export { default as OptionCard } from './OptionCard';
+export { default as OptionTiles } from './OptionTiles';
 export { default as ProgressBar } from './ProgressBar';
 export { default as ResourceList } from './ResourceList';
 export { default as ResourceView } from './ResourceView';

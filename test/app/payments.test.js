@@ -100,7 +100,7 @@ test('a new mandate announces the debit of the overdue amount', async () => {
   await fillField('IBAN', 'de89370400440532013000');
   await pressButton('Save and pay €80.00');
 
-  expect(await screen.findByText(/We will debit €80.00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/We'll debit €80.00/)).toBeOnTheScreen();
 });
 
 test('"Pay now" retries the same card', async () => {

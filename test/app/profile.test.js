@@ -38,11 +38,11 @@ test('changes the e-mail address with the code that it receives', async () => {
   const email = createEmailAddress();
   const { customer } = await openNewCustomerProfile();
   await pressButton(/Personal data/);
-  await pressButton(/Change e-mail address/);
+  await pressButton(/Change e-mail/);
 
   await fillField('6-digit code', await requestCode(server, email));
 
-  await screen.findByText('Your e-mail address is changed.');
+  await screen.findByText('Your new e-mail address is saved.');
   expect((await customer.get('/me')).body.email).toBe(email);
 });
 

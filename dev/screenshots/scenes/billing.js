@@ -21,6 +21,8 @@ async function openInvoiceDetails(scene, rowTextKey) {
 
 export default [
   { name: 'billing-overview', login: 'smart', run: openOverview },
+  { name: 'billing-overview-new', login: 'new', run: openOverview },
+  { name: 'billing-overview-overdue', login: 'overdue', run: openOverview },
   { name: 'billing-overview-ended', login: 'ended', run: openOverview },
   { name: 'billing-invoices', login: 'standard', run: openInvoiceList },
   { name: 'billing-invoices-overdue', login: 'overdue', run: openInvoiceList },

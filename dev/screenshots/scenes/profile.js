@@ -32,6 +32,11 @@ export default [
     run: createProfileSteps('contract.title'),
   },
   {
+    name: 'profile-contract-ended',
+    login: 'ended',
+    run: createProfileSteps('contract.title'),
+  },
+  {
     name: 'profile-cancellation',
     login: 'standard',
     run: createProfileSteps('cancellation.title'),
@@ -44,6 +49,11 @@ export default [
   {
     name: 'profile-deletion',
     login: 'standard',
+    run: createProfileSteps('deletion.title'),
+  },
+  {
+    name: 'profile-deletion-ended',
+    login: 'ended',
     run: createProfileSteps('deletion.title'),
   },
   {

@@ -1,31 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ResourceView, SectionTitle } from '../../components';
+import { ResourceView, SectionTitle } from '../../components';
 import { useHome } from '../../stores/useHome';
 import DepositCard from '../Deposit/DepositCard';
 import PaymentAlerts from '../Payments/PaymentAlerts';
 import PaymentMethodRow from '../Payments/PaymentMethodRow';
 import PriceCapRow from '../PriceCap/PriceCapRow';
+import NoContractState from '../SignUp/NoContractState';
 import FinalInvoiceNotice from './FinalInvoiceNotice';
 import InvoiceCreditRow from './InvoiceCreditRow';
 import InvoiceRow from './InvoiceRow';
 import { useInvoices } from './useInvoices';
-
-function NoContractState() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="receipt-text-outline"
-      title={t('billing.noContract.title')}
-      message={t('billing.noContract.message')}
-      action={{
-        label: t('billing.noContract.action'),
-        onPress: () => navigation.navigate('SignUp'),
-      }}
-    />
-  );
-}
 
 export default function BillingOverview({ onShowInvoices }) {
   const { t } = useTranslation();

@@ -1,13 +1,6 @@
-import { hasUnsettledSupply } from '@arnika/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
-
-function getBillingState(contract) {
-  if (contract.endDate < contract.startDate) {
-    return 'neverSupplied';
-  }
-  return hasUnsettledSupply(contract) ? 'pending' : 'issued';
-}
+import { getSettlementState } from './getSettlementState';
 
 /** Stands where the deposit was, once the contract has an end. */
 export default function FinalInvoiceNotice({ contract }) {
@@ -20,7 +13,7 @@ export default function FinalInvoiceNotice({ contract }) {
     <Banner
       tone="neutral"
       title={t('billing.finalInvoice.title')}
-      message={t(`billing.finalInvoice.${getBillingState(contract)}`, {
+      message={t(`billing.finalInvoice.${getSettlementState(contract)}`, {
         endDate,
       })}
     />

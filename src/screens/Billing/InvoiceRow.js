@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
-import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import {
+  describeAmount,
   describeInvoiceStatus,
   getInvoiceTitle,
   KIND_ICONS,
@@ -21,8 +21,7 @@ export default function InvoiceRow({ invoice }) {
       tone={status === 'overdue' ? 'error' : 'neutral'}
       title={getInvoiceTitle(t, invoice)}
       caption={formatDate(issuedOn)}
-      value={formatEur(Math.abs(totalEur))}
-      valueColor={totalEur < 0 ? colors.success : colors.text}
+      {...describeAmount(formatEur, totalEur)}
       status={describeInvoiceStatus(t, invoice)}
       onPress={() => navigation.navigate('Invoice', { invoiceId: id })}
     />

@@ -1,3 +1,5 @@
+import { colors } from '../../constants';
+
 export const KIND_ICONS = {
   deposit: 'file-document-outline',
   annual: 'file-chart-outline',
@@ -11,6 +13,13 @@ const STATUS_TONES = { open: 'info', paid: 'success', overdue: 'error' };
 /** As in "January deposit" or "Annual invoice". */
 export function getInvoiceTitle(t, { kind, periodStart }) {
   return t(`invoices.kind.${kind}`, { periodStart });
+}
+
+/** ListRow's props for an amount. A negative one is a refund, shown as "+€20.00". */
+export function describeAmount(formatEur, amountEur) {
+  return amountEur < 0
+    ? { value: `+${formatEur(-amountEur)}`, valueColor: colors.success }
+    : { value: formatEur(amountEur) };
 }
 
 /** StatusPill's props. */

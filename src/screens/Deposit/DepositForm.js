@@ -38,6 +38,9 @@ export default function DepositForm({ deposit, forecast }) {
       ? deposit.amountEur
       : Math.min(Math.max(draftEur, minEur), maxEur);
   const balanceEur = calculateProjectedBalanceEur(forecast, amountEur);
+  const projectionLabel = t('deposit.projection', {
+    date: forecast.yearEndDate,
+  });
   const debit = { amountEur, date: nextDebitDate };
   const controlProps = { deposit, amountEur, onChange: setDraftEur };
 
@@ -61,24 +64,26 @@ export default function DepositForm({ deposit, forecast }) {
       />
       {minEur < maxEur && <DepositSlider {...controlProps} />}
       <DepositPresets {...controlProps} />
-      <KeyValueRow
-        label={t('deposit.projection', { date: forecast.yearEndDate })}
-        value={describeBalance(t, balanceEur)}
-        valueColor={balanceEur < 0 ? colors.text : colors.success}
-      />
-      {amountEur === minEur && (
+      {isLargeShortfall(balanceEur) ? (
         <Banner
           tone="warning"
-          message={t('deposit.minimumWarning', { amountEur })}
-        />
-      )}
-      {isLargeShortfall(balanceEur) && (
-        <Banner
-          tone="warning"
+          title={projectionLabel}
           message={t('deposit.shortfallWarning', {
             amountEur,
             shortfallEur: -balanceEur,
           })}
+        />
+      ) : (
+        <KeyValueRow
+          label={projectionLabel}
+          value={describeBalance(t, balanceEur)}
+          valueColor={balanceEur < 0 ? colors.text : colors.success}
+        />
+      )}
+      {amountEur === minEur && (
+        <Banner
+          tone="warning"
+          message={t('deposit.minimumWarning', { amountEur })}
         />
       )}
       {amountEur === deposit.amountEur ? (

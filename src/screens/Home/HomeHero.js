@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
+import { getSettlementState } from '../Billing/getSettlementState';
 import { describeBalance } from '../Deposit/describeBalance';
 
 function PendingHero({ home: { deposit } }) {
@@ -94,20 +95,13 @@ function MonthHero({ home: { today, month, forecast, projectedBalanceEur } }) {
   );
 }
 
-function getEndedState({ contract, forecast }) {
-  if (contract.endDate < contract.startDate) {
-    return 'neverSupplied';
-  }
-  return forecast ? 'awaitingInvoice' : 'settled';
-}
-
-function EndedHero({ home }) {
+function EndedHero({ home: { contract } }) {
   const { t } = useTranslation();
   return (
     <HeroCard tag={t('home.ended.tag')} tagIcon="flag-checkered">
       <AppText color={colors.textOnDark}>
-        {t(`home.ended.${getEndedState(home)}`, {
-          date: home.contract.endDate,
+        {t(`home.ended.${getSettlementState(contract)}`, {
+          date: contract.endDate,
         })}
       </AppText>
     </HeroCard>

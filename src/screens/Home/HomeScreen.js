@@ -5,25 +5,27 @@ import { useHome } from '../../stores/useHome';
 import ChargingSummary from '../Devices/ChargingSummary';
 import PaymentAlerts from '../Payments/PaymentAlerts';
 import ReadingAlerts from '../Readings/ReadingAlerts';
+import { useReadings } from '../Readings/useReadings';
+import NoContractState from '../SignUp/NoContractState';
+import QuoteRow from '../SignUp/QuoteRow';
 import SwitchProgressCard from '../SignUp/SwitchProgressCard';
 import ForecastCard from './ForecastCard';
 import Greeting from './Greeting';
 import HomeHero from './HomeHero';
 import HomeTiles from './HomeTiles';
-import NewContractRow from './NewContractRow';
 import Shortcuts from './Shortcuts';
 
 function HomeContent({ home }) {
   const { contract, forecast, readingRequest } = home;
-  if (!contract) {
-    return <NewContractRow />;
-  }
+  // Caches the readings ahead of time: there is often no signal at the meter.
+  useReadings();
+
   return (
     <>
       <PaymentAlerts />
       <ReadingAlerts readingRequest={readingRequest} />
       <SwitchProgressCard contract={contract} />
-      {contract.status === 'ended' && <NewContractRow />}
+      {contract.status === 'ended' && <QuoteRow />}
       <HomeTiles home={home} />
       <ChargingSummary />
       <Shortcuts contract={contract} />
@@ -42,7 +44,9 @@ export default function HomeScreen() {
       onRefresh={() => invalidateResources()}
     >
       <ResourceView resource={home} skeletonHeights={[150, 80, 200]}>
-        {data => <HomeContent home={data} />}
+        {data =>
+          data.contract ? <HomeContent home={data} /> : <NoContractState />
+        }
       </ResourceView>
     </Screen>
   );

@@ -4,40 +4,42 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, ScalePressable, SectionCard } from '../../components';
 import { colors, LIMITED_FONT_SCALE, radii, spacing } from '../../constants';
 
-const ICONS_BY_SCREEN = {
-  Prices: 'chart-bar',
-  Billing: 'calendar-sync-outline',
-  Readings: 'counter',
-  Referrals: 'gift-outline',
-  Wallet: 'wallet-outline',
-  Store: 'shopping-outline',
-  Perks: 'tag-outline',
-  Solar: 'solar-power-variant-outline',
-  Impact: 'earth',
-};
+const COMMON_SHORTCUTS = [
+  { name: 'readings', icon: 'counter', screen: 'Readings' },
+  { name: 'referrals', icon: 'gift-outline', screen: 'Referrals' },
+  { name: 'wallet', icon: 'wallet-outline', screen: 'Wallet' },
+  { name: 'store', icon: 'shopping-outline', screen: 'Store' },
+  { name: 'perks', icon: 'tag-outline', screen: 'Perks' },
+  { name: 'solar', icon: 'solar-power-variant-outline', screen: 'Solar' },
+  { name: 'impact', icon: 'earth', screen: 'Impact' },
+];
+
+function getContractShortcut({ tariff, status, endDate }) {
+  if (tariff === 'dynamic' && status !== 'ended') {
+    return { name: 'prices', icon: 'chart-bar', screen: 'Prices' };
+  }
+  return endDate
+    ? { name: 'billing', icon: 'receipt-text-outline', screen: 'Billing' }
+    : { name: 'deposit', icon: 'calendar-sync-outline', screen: 'Billing' };
+}
 
 export default function Shortcuts({ contract }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasLargeText = useWindowDimensions().fontScale >= LIMITED_FONT_SCALE;
-  const hasHourlyPrices =
-    contract.tariff === 'dynamic' && contract.status !== 'ended';
-  const omittedScreen = hasHourlyPrices ? 'Billing' : 'Prices';
-  const screenNames = Object.keys(ICONS_BY_SCREEN).filter(
-    name => name !== omittedScreen,
-  );
+  const shortcuts = [getContractShortcut(contract), ...COMMON_SHORTCUTS];
 
   return (
     <SectionCard title={t('home.explore')} icon="view-grid-outline">
       <View style={styles.grid}>
-        {screenNames.map(name => (
+        {shortcuts.map(({ name, icon, screen }) => (
           <ScalePressable
             key={name}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(screen)}
             style={[styles.shortcut, hasLargeText && styles.wideShortcut]}
           >
             <View style={styles.circle}>
-              <Icon name={ICONS_BY_SCREEN[name]} size={24} />
+              <Icon name={icon} size={24} />
             </View>
             <AppText
               variant="caption"

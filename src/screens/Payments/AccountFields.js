@@ -23,6 +23,7 @@ export default function AccountFields({ form }) {
         name="iban"
         label={t('payments.fields.iban')}
         placeholder={t('payments.fields.ibanPlaceholder')}
+        isLong
         validate={validateIban}
         formatText={formatInGroupsOfFour}
         autoCapitalize="characters"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
-import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
+import { describeAmount } from '../Billing/invoiceDisplay';
 import {
   describePaymentStatus,
   getPaymentTitle,
@@ -12,7 +12,6 @@ export default function PaymentRow({ payment, onPress }) {
   const { t } = useTranslation();
   const { formatDate, formatEur } = useFormat();
   const { amountEur, date, method, status } = payment;
-  const isRefund = amountEur < 0;
 
   return (
     <ListRow
@@ -20,8 +19,7 @@ export default function PaymentRow({ payment, onPress }) {
       tone={status === 'failed' ? 'error' : 'neutral'}
       title={getPaymentTitle(t, payment)}
       caption={formatDate(date)}
-      value={isRefund ? `+${formatEur(-amountEur)}` : formatEur(amountEur)}
-      valueColor={isRefund ? colors.success : colors.text}
+      {...describeAmount(formatEur, amountEur)}
       status={describePaymentStatus(t, payment)}
       onPress={onPress}
     />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../components';
 import PaymentMethodRow from '../Payments/PaymentMethodRow';
+import QuoteRow from '../SignUp/QuoteRow';
 import TerminationRows from './TerminationRows';
 
 /** Profile's rows for the newest contract, which is null if there never was one. */
@@ -20,20 +21,7 @@ export default function ContractMenu({ contract }) {
           />
         )}
         {contract && <PaymentMethodRow />}
-        {(contract === null || contract.status === 'ended') && (
-          <ListRow
-            icon="lightning-bolt"
-            tone="success"
-            title={t('profile.getQuote.title')}
-            caption={t('profile.getQuote.caption')}
-            onPress={() =>
-              navigation.navigate('SignUp', undefined, {
-                pop: true,
-                merge: true,
-              })
-            }
-          />
-        )}
+        {(contract === null || contract.status === 'ended') && <QuoteRow />}
       </ListGroup>
       {contract && <TerminationRows contract={contract} />}
     </>

@@ -10,20 +10,17 @@ import {
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import { useHome } from '../../stores/useHome';
+import { getSettlementState } from '../Billing/getSettlementState';
 import PriceRows from '../SignUp/PriceRows';
 import SwitchProgressCard from '../SignUp/SwitchProgressCard';
 import ContractStatusPill from './ContractStatusPill';
 import TerminationRows from './TerminationRows';
 
 /** The contract's dates so far, as [key of its label, date]. */
-function listDates({
-  createdAt,
-  startDate,
-  endDate,
-  terminatedAt,
-  terminationReason,
-}) {
-  const hasSupply = endDate === null || endDate >= startDate;
+function listDates(contract) {
+  const { createdAt, startDate, endDate, terminatedAt, terminationReason } =
+    contract;
+  const hasSupply = getSettlementState(contract) !== 'neverSupplied';
   return [
     ['ordered', createdAt],
     ['start', hasSupply && startDate],

@@ -9,6 +9,7 @@ import {
   ResourceView,
   Screen,
   SectionTitle,
+  StaleNotice,
   SwitchRow,
 } from '../../components';
 import { useIsOnline } from '../../stores/connectivity';
@@ -39,10 +40,11 @@ export default function NotificationsScreen() {
       title={t('profile.notifications.title')}
       onRefresh={settings.refresh}
     >
+      <StaleNotice resource={settings} />
       <SectionTitle title={t('profile.notifications.phoneSection')} />
       <PriceAlertSettingsRow />
       <SectionTitle title={t('profile.notifications.emailSection')} />
-      <ResourceView resource={settings} skeletonHeights={[74]}>
+      <ResourceView resource={settings} skeletonHeights={[74]} isNoticeHidden>
         {({ readingReminderEnabled }) => (
           <Card>
             <SwitchRow

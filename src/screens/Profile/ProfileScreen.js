@@ -8,6 +8,7 @@ import {
   ResourceView,
   Screen,
   SectionTitle,
+  StaleNotice,
 } from '../../components';
 import { colors } from '../../constants';
 import { useCustomer } from '../../stores/session';
@@ -41,6 +42,7 @@ export default function ProfileScreen({ navigation }) {
       }
       onRefresh={home.refresh}
     >
+      <StaleNotice resource={home} />
       <ListGroup>
         <ListRow
           icon="account-outline"
@@ -69,7 +71,7 @@ export default function ProfileScreen({ navigation }) {
       </ListGroup>
 
       <SectionTitle title={t('profile.contractSection')} />
-      <ResourceView resource={home} skeletonHeights={[132]}>
+      <ResourceView resource={home} skeletonHeights={[132]} isNoticeHidden>
         {({ contract }) => <ContractMenu contract={contract} />}
       </ResourceView>
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, Row } from '../../components';
-import { colors, radii, spacing } from '../../constants';
+import { AppText, OptionTiles } from '../../components';
 
 // Typical German households without electric heating.
 const PRESETS = [
@@ -21,41 +20,23 @@ export default function HouseholdPresets({ yearlyKwh, onChange }) {
       <AppText variant="label" isBold>
         {label}
       </AppText>
-      <Row accessibilityRole="radiogroup" accessibilityLabel={label} gap={6}>
-        {PRESETS.map(preset => {
-          const isSelected = preset.yearlyKwh === yearlyKwh;
-          const color = isSelected ? colors.gold : colors.navy;
-          return (
-            <Card
-              key={preset.personCount}
-              accessibilityRole="radio"
-              accessibilityLabel={t('signUp.quote.people', {
-                count: preset.personCount,
-              })}
-              aria-checked={isSelected}
-              onPress={() => onChange(preset.yearlyKwh)}
-              style={[styles.preset, isSelected && styles.selected]}
-            >
-              <Icon name={preset.icon} size={22} color={color} />
-              <AppText variant="label" isBold color={color}>
-                {preset.personCount}
-              </AppText>
-            </Card>
-          );
-        })}
-      </Row>
+      <OptionTiles
+        label={label}
+        options={PRESETS.map(preset => ({
+          value: preset.yearlyKwh,
+          icon: preset.icon,
+          title: preset.personCount,
+          accessibilityLabel: t('signUp.quote.people', {
+            count: preset.personCount,
+          }),
+        }))}
+        value={yearlyKwh}
+        onChange={onChange}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  preset: {
-    alignItems: 'center',
-    borderRadius: radii.input,
-    flex: 1,
-    gap: 0,
-    padding: spacing.sm,
-  },
-  selected: { backgroundColor: colors.navy, borderColor: colors.navy },
 });

@@ -8,7 +8,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { openTab } from '../../navigation/navigationRef';
 import { useIsLoggedIn, useSession } from '../../stores/session';
 import { useFormSubmit } from '../../utils/useFormSubmit';
-import ClosingReadingBanner from './ClosingReadingBanner';
 import HouseholdFields from './HouseholdFields';
 import QuoteCard from './QuoteCard';
 import StepScreen from './StepScreen';
@@ -73,7 +72,6 @@ export default function QuoteStep({ form, referralCode, onContinue }) {
           message={t('signUp.quote.invited')}
         />
       )}
-      {hasContract && <ClosingReadingBanner />}
       <HouseholdFields form={form} yearlyKwh={request.yearlyKwh} />
       <TariffFields form={form} scrollRef={scrollRef} />
       <Caption align="center">{t('signUp.quote.conditions')}</Caption>

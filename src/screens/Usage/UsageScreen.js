@@ -1,18 +1,21 @@
-import {
-  addMonths,
-  getCalendarPeriod,
-  getEarlierDate,
-  hasUnsettledSupply,
-} from '@arnika/domain';
+import { addMonths, getCalendarPeriod, getEarlierDate } from '@arnika/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchUsage } from '../../api/usage';
-import { ListRow, ResourceView, Screen, SectionCard } from '../../components';
+import {
+  ListRow,
+  ResourceView,
+  Screen,
+  SectionCard,
+  StaleNotice,
+} from '../../components';
 import { invalidateResources } from '../../stores/resourceCache';
 import { useHome } from '../../stores/useHome';
 import { useResource } from '../../stores/useResource';
 import ReadingAlerts from '../Readings/ReadingAlerts';
+import { useCanAddReading } from '../Readings/useCanAddReading';
+import NoContractState from '../SignUp/NoContractState';
 import ExportUsageButton from '../SmartMeter/ExportUsageButton';
 import LiveCard from '../SmartMeter/LiveCard';
 import TariffComparisonCard from '../SmartMeter/TariffComparisonCard';
@@ -40,6 +43,7 @@ function UsageContent({ home, range }) {
 
   return (
     <>
+      <StaleNotice resource={usage} />
       <ReadingAlerts readingRequest={readingRequest} />
       <LiveCard />
       <SectionCard title={t(`usage.cardTitle.${unit}`)} icon="chart-bar">
@@ -50,7 +54,11 @@ function UsageContent({ home, range }) {
           lastDate={lastDate}
           onChange={setChosenDate}
         />
-        <ResourceView resource={usage} skeletonHeights={[62, 210]}>
+        <ResourceView
+          resource={usage}
+          skeletonHeights={[62, 210]}
+          isNoticeHidden
+        >
           {data => (
             <UsagePeriod
               usage={data}
@@ -83,6 +91,7 @@ function UsageContent({ home, range }) {
 export default function UsageScreen({ navigation }) {
   const { t } = useTranslation();
   const home = useHome();
+  const canAddReading = useCanAddReading();
   const [range, setRange] = useState('month');
   const contract = home.data?.contract;
   const addAction = {
@@ -94,7 +103,7 @@ export default function UsageScreen({ navigation }) {
   return (
     <Screen
       title={t('common.tabs.Usage')}
-      action={contract && hasUnsettledSupply(contract) ? addAction : undefined}
+      action={canAddReading ? addAction : undefined}
       tabs={{
         options: RANGES.map(value => ({
           value,
@@ -108,7 +117,7 @@ export default function UsageScreen({ navigation }) {
       {contract ? (
         <UsageContent key={contract.id} home={home.data} range={range} />
       ) : (
-        <ResourceView resource={home}>{() => null}</ResourceView>
+        <ResourceView resource={home}>{() => <NoContractState />}</ResourceView>
       )}
     </Screen>
   );

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
+import { openQuote } from './openQuote';
 
-export default function NewContractRow() {
+export default function QuoteRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ListRow
-      icon="leaf"
+      icon="lightning-bolt"
       tone="success"
-      title={t('home.newContract.title')}
-      caption={t('home.newContract.caption')}
-      onPress={() => navigation.navigate('SignUp')}
+      title={t('signUp.getQuote.title')}
+      caption={t('signUp.getQuote.caption')}
+      onPress={() => openQuote(navigation)}
     />
   );
 }
