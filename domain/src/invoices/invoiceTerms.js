@@ -18,11 +18,11 @@ export const INVOICE_KINDS = [
   'credit_note',
 ];
 
-const SETTLEMENT_KINDS = ['annual', 'final'];
+const IMMEDIATELY_DUE_KINDS = ['deposit', 'store'];
 const PAYOUT_KINDS = ['final', 'credit_note'];
 
 // EnWG §40c (1).
-const SETTLEMENT_DUE_DAY_COUNT = 14;
+const PAYMENT_TERM_DAY_COUNT = 14;
 
 /**
  * The amounts, due date and initial status of an InvoiceDraft that is issued
@@ -37,9 +37,9 @@ export function calculateInvoiceTerms({ kind, lines }, { creditEur, today }) {
   return {
     creditAppliedEur,
     totalEur,
-    dueOn: SETTLEMENT_KINDS.includes(kind)
-      ? addDays(today, SETTLEMENT_DUE_DAY_COUNT)
-      : today,
+    dueOn: IMMEDIATELY_DUE_KINDS.includes(kind)
+      ? today
+      : addDays(today, PAYMENT_TERM_DAY_COUNT),
     status: totalEur === 0 ? 'paid' : 'open',
   };
 }

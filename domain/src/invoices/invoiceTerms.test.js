@@ -44,6 +44,7 @@ for (const [kind, expectedDueOn] of [
   ['store', '2025-01-20'],
   ['annual', '2025-02-03'],
   ['final', '2025-02-03'],
+  ['credit_note', '2025-02-03'],
 ]) {
   test(`an invoice of kind ${kind} issued on 20 January is due on ${expectedDueOn}`, () => {
     assert.equal(calculateTerms(kind, 80).dueOn, expectedDueOn);
