@@ -39,7 +39,7 @@ export function renderStatement({ iban, date, entries }) {
 }
 
 /** The statement that credits a debit file as one batch, and then books its returns. */
-export function answerDebitFile(xml) {
+export function processDebitFile(xml) {
   const { batchId, totalEur, collectionDate, creditorIban, debits } =
     parseDebitFile(xml);
   const returns = debits

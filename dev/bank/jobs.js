@@ -5,7 +5,7 @@ import { importStatement } from '../../server/src/bank/importStatement.js';
 import { exportBatch } from '../../server/src/batches/exportBatch.js';
 import { renderRefundFile } from '../../server/src/refunds/renderRefundFile.js';
 import { renderDebitFile } from '../../server/src/sepa/renderDebitFile.js';
-import { answerDebitFile } from './fakeBank.js';
+import { processDebitFile } from './fakeBank.js';
 
 async function settleDebits(context, directory) {
   const path = join(directory, 'debits.xml');
@@ -18,7 +18,7 @@ async function settleDebits(context, directory) {
     const statementPath = join(directory, 'statement.xml');
     await writeFile(
       statementPath,
-      answerDebitFile(await readFile(path, 'utf8')),
+      processDebitFile(await readFile(path, 'utf8')),
     );
     await importStatement(context, statementPath);
   }

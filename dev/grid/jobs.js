@@ -7,7 +7,7 @@ import { rejectSwitch } from '../../server/src/switches/rejectSwitch.js';
 // Long enough to see an unconfirmed switch on Home.
 const RESPONSE_DELAY_MS = 2 * MINUTE_MS;
 
-async function answerSwitchRequest(context, contractId) {
+async function processSwitchRequest(context, contractId) {
   try {
     await confirmSwitch(context, { contractId });
   } catch (error) {
@@ -22,19 +22,19 @@ async function answerSwitchRequest(context, contractId) {
 }
 
 /** The fake grid operator confirms every switch whose meter is free. */
-async function answerSwitchRequests(context) {
+async function processSwitchRequests(context) {
   const now = context.clock.now();
   for (const contract of await listPendingSwitches(context.pool)) {
     if (now - contract.createdAt >= RESPONSE_DELAY_MS) {
-      await answerSwitchRequest(context, contract.id);
+      await processSwitchRequest(context, contract.id);
     }
   }
 }
 
 export default [
   {
-    name: 'answerSwitchRequests',
+    name: 'processSwitchRequests',
     cron: '* * * * *',
-    run: answerSwitchRequests,
+    run: processSwitchRequests,
   },
 ];

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { validateXML } from 'xmllint-wasm';
-import { answerDebitFile, OVERDRAWN_IBAN } from '../../dev/bank/fakeBank.js';
+import { processDebitFile, OVERDRAWN_IBAN } from '../../dev/bank/fakeBank.js';
 import { SEPA_DETAILS } from '../helpers/customerFlows.js';
 import { importText } from '../helpers/meteringFlows.js';
 import { listPayments, setUpPaymentServer } from '../helpers/paymentFlows.js';
@@ -52,7 +52,7 @@ test("the fake bank's statement validates against camt.053", async () => {
   await addDebit({ iban: OVERDRAWN_IBAN });
 
   await assertValidXml(
-    answerDebitFile(await server.exportText('sepa')),
+    processDebitFile(await server.exportText('sepa')),
     'camt.053.001.08.xsd',
   );
 });

@@ -7,7 +7,7 @@ import { getRegisterWh, isRegisterEstimated } from '../usage/register.js';
 // that a dynamic contract pays each hour's price for all of it.
 
 /** Splits totalWh into partCount whole numbers that differ by at most 1. */
-function spreadEvenly(totalWh, partCount) {
+function distributeWh(totalWh, partCount) {
   return Array.from(
     { length: partCount },
     (_, index) =>
@@ -17,7 +17,7 @@ function spreadEvenly(totalWh, partCount) {
 }
 
 function createEvenDay(date, energyWh) {
-  return { date, valuesWh: spreadEvenly(energyWh, countIntervals(date)) };
+  return { date, valuesWh: distributeWh(energyWh, countIntervals(date)) };
 }
 
 function listReadingDays(model, readingDays) {
@@ -29,7 +29,7 @@ function listReadingDays(model, readingDays) {
   );
 }
 
-// What the previous settlement's closing value turned out to be short of.
+// The register at period.start minus the closing value that the previous settlement billed.
 function getCorrectionWh(model, period) {
   const { settledRegisterWh } = model.contract;
   return settledRegisterWh !== null && period.start <= model.readingPeriod.end
@@ -39,7 +39,7 @@ function getCorrectionWh(model, period) {
 
 function listCorrectionDays(correctionWh, period) {
   const dates = correctionWh === 0 ? [] : listDates(period);
-  return spreadEvenly(correctionWh, dates.length).map((energyWh, index) =>
+  return distributeWh(correctionWh, dates.length).map((energyWh, index) =>
     createEvenDay(dates[index], energyWh),
   );
 }
@@ -57,7 +57,7 @@ function fillMissingIntervals(projection, dates, consumptionDays) {
     valuesWh.filter(valueWh => valueWh === null),
   ).length;
   const filledWh = projectEnergyWh(projection, missingIntervalCount);
-  const fillValuesWh = spreadEvenly(filledWh, missingIntervalCount);
+  const fillValuesWh = distributeWh(filledWh, missingIntervalCount);
   return {
     missingIntervalCount,
     filledWh,

@@ -17,7 +17,7 @@ function getEasterSunday(year) {
 }
 
 /** Whether TARGET, which settles SEPA payments, is open on date. */
-export function isBankingDay(date) {
+function isBankingDay(date) {
   const easterSunday = getEasterSunday(Number(date.slice(0, 4)));
   const goodFriday = addDays(easterSunday, -2);
   const easterMonday = addDays(easterSunday, 1);

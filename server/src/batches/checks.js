@@ -29,10 +29,10 @@ async function checkUnexportedPayments(db) {
   );
 }
 
-async function checkUnansweredDebits(db, today) {
+async function checkUnbookedDebits(db, today) {
   const batches = await queryRows(
     db,
-    `select batches.*, count(*) as unanswered_count
+    `select batches.*, count(*) as pending_count
      from payments join payment_batches as batches on batches.id = batch_id
      where status = 'pending' and execution_date < $1
      group by batches.id order by execution_date`,
@@ -40,7 +40,7 @@ async function checkUnansweredDebits(db, today) {
   );
   return batches.map(
     batch =>
-      `No statement has answered ${batch.unansweredCount} of batch ${describeBatch(batch)}: check that the bank has the file, and run "bank import FILE"`,
+      `No statement contains ${batch.pendingCount} of batch ${describeBatch(batch)}: check that the bank has the file, and run "bank import FILE"`,
   );
 }
 
@@ -65,7 +65,7 @@ export default async function checkBatches({ pool, clock }) {
   return [
     ...(await checkUnexportedPayments(pool)),
     ...(await listUnwrittenBatches(pool)).map(describeUnwrittenBatch),
-    ...(await checkUnansweredDebits(pool, today)),
+    ...(await checkUnbookedDebits(pool, today)),
     ...(await checkBookedAmounts(pool, today)),
   ];
 }

@@ -10,7 +10,7 @@ async function findFinding(text) {
   return findings.find(finding => finding.includes(text));
 }
 
-async function bookShortBatch() {
+async function importPartialBooking() {
   await server.signUpWithInvoice({ totalEur: 80 });
   const { invoice } = await server.signUpWithInvoice({ totalEur: 45 });
   const { batchId } = await server.exportDebits();
@@ -43,18 +43,18 @@ test('gives a statement five days after the collection date', async () => {
   assert.equal(await findFinding(batchId), undefined);
 });
 
-test('reports the debits that no statement has answered after that', async () => {
+test('reports the debits that no statement contains after that', async () => {
   await server.signUpWithInvoice();
   await server.signUpWithInvoice();
   const { batchId, debits } = await server.exportDebits();
   await server.importEntries(debits[0]);
   server.context.clock.set('2023-12-10T09:00:00Z');
 
-  assert.match(await findFinding(batchId), /^No statement has answered 1 of/);
+  assert.match(await findFinding(batchId), /^No statement contains 1 of/);
 });
 
 test('reports a batch for which the bank booked too little', async () => {
-  const { batchId } = await bookShortBatch();
+  const { batchId } = await importPartialBooking();
 
   assert.match(
     await findFinding(batchId),
@@ -63,7 +63,7 @@ test('reports a batch for which the bank booked too little', async () => {
 });
 
 test('a rejected debit, once marked as failed, explains a short booking', async () => {
-  const { batchId, rejectedInvoice } = await bookShortBatch();
+  const { batchId, rejectedInvoice } = await importPartialBooking();
 
   await server.runCli('payments', 'mark-failed', rejectedInvoice.number);
 

@@ -17,7 +17,7 @@ import {
 const ID_PREFIXES = { debit: 'ARNIKA-DD', refund: 'ARNIKA-CT' };
 
 // The file at path may be an export that has not reached the bank yet.
-function assertPathIsFree(path) {
+function assertNoExistingFile(path) {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (stats && (stats.size > 0 || !stats.isFile())) {
     throw new OperatorError(
@@ -40,12 +40,12 @@ function createBatch(db, kind, now) {
   );
 }
 
-async function requireUnansweredBatch(db, kind, batchId) {
+async function requireUnprocessedBatch(db, kind, batchId) {
   const batch = await findBatch(db, batchId.toUpperCase());
   if (batch?.kind !== kind) {
     throw new OperatorError(`No ${kind} batch has the id "${batchId}"`);
   }
-  if (batch.isAnswered) {
+  if (batch.isProcessed) {
     throw new OperatorError(
       `The bank has already processed batch ${batch.id}, so it is not written again`,
     );
@@ -56,12 +56,12 @@ async function requireUnansweredBatch(db, kind, batchId) {
 async function writeBatch(db, { clock, config }, options, temporaryPath) {
   const { kind, batchId, path, renderFile } = options;
   const batch = batchId
-    ? await requireUnansweredBatch(db, kind, batchId)
+    ? await requireUnprocessedBatch(db, kind, batchId)
     : await createBatch(db, kind, clock.now());
   if (!batch) {
     return null;
   }
-  assertPathIsFree(path);
+  assertNoExistingFile(path);
   const payments = await listBatchPayments(db, batch.id);
   if (kind === 'refund') {
     // A transfer made from a CSV file need not carry our EndToEndId, so no
@@ -100,7 +100,7 @@ export async function exportBatch(context, options) {
     const batch = await writeBatch(db, context, options, temporaryPath);
     await db.query('commit');
     if (batch) {
-      assertPathIsFree(path);
+      assertNoExistingFile(path);
       await rename(temporaryPath, path);
       await markBatchWritten(db, batch.id, context.clock.now());
     }

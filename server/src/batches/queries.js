@@ -41,13 +41,13 @@ export function insertBatch(db, { id, kind, executionDate }, now) {
   );
 }
 
-/** The batch, with `isAnswered` if the bank has booked or rejected any of it. */
+/** The batch, with `isProcessed` if the bank has booked or rejected any of it. */
 export function findBatch(db, batchId) {
   return queryRow(
     db,
     `select *, is_on_statement or exists (
        select from payments where batch_id = $1 and status = 'failed'
-     ) as is_answered
+     ) as is_processed
      from payment_batches where id = $1`,
     [batchId],
   );

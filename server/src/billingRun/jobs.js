@@ -1,7 +1,7 @@
 import { toBerlinDate } from '@arnika/domain';
 import { enqueueJobs } from '../jobs/queue.js';
 import { billContract } from './billContract.js';
-import { payOutLeftoverCredit } from './payOutLeftoverCredit.js';
+import { issueCreditNotes } from './issueCreditNotes.js';
 import { listBillableContractIds } from './queries.js';
 
 const ENQUEUE_BATCH_SIZE = 1000;
@@ -31,8 +31,8 @@ export default [
   { name: 'startBillingRun', cron: '10 * * * *', run: startBillingRun },
   { name: 'billContract', run: billContract },
   {
-    name: 'payOutLeftoverCredit',
+    name: 'issueCreditNotes',
     cron: '40 * * * *',
-    run: payOutLeftoverCredit,
+    run: issueCreditNotes,
   },
 ];

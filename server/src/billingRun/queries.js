@@ -39,7 +39,7 @@ export async function listBillableContractIds(db, today) {
 }
 
 /** The newest contract of each customer whose credit has no further invoice to reduce. */
-export function listContractsWithLeftoverCredit(db) {
+export function listContractsWithRemainingCredit(db) {
   return queryRows(
     db,
     `select distinct on (customer_id) * from contracts
@@ -91,7 +91,7 @@ export function savePostponement(db, contractId, period, { cause, causeDate }) {
   );
 }
 
-/** The postponed settlements that no amount of waiting resolves. */
+/** The postponed settlements that need an operator's action. */
 export function listBlockedSettlements(db) {
   return queryRows(
     db,

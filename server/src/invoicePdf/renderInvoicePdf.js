@@ -4,9 +4,9 @@ import PDFDocument from 'pdfkit';
 import { describeInvoice } from '../invoices/describeInvoice.js';
 import { translateKey } from '../i18n/translateKey.js';
 import { drawInvoiceLines } from './drawInvoiceLines.js';
-import { drawLetter } from './drawLetter.js';
+import { drawInvoiceSummary } from './drawInvoiceSummary.js';
 import { drawSettlementDetails } from './drawSettlementDetails.js';
-import { drawStationery } from './drawStationery.js';
+import { drawHeadersAndFooters } from './drawHeadersAndFooters.js';
 import { getRegularFont } from './fonts.js';
 import { CONTENT_TOP } from './theme.js';
 
@@ -35,12 +35,12 @@ export function renderInvoicePdf(invoice, supplier) {
       CreationDate: getDayStart(invoice.issuedOn),
     },
   });
-  drawLetter(pdf, view);
+  drawInvoiceSummary(pdf, view);
   drawInvoiceLines(pdf, view);
   if (settlement) {
     drawSettlementDetails(pdf, view);
   }
-  drawStationery(pdf, view);
+  drawHeadersAndFooters(pdf, view);
   pdf.end();
   return buffer(pdf);
 }

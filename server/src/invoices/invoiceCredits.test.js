@@ -13,7 +13,7 @@ import {
 } from '../../../test/helpers/invoiceFlows.js';
 import { readPdfText } from '../../../test/helpers/readPdfText.js';
 import { setUpTestServer } from '../../../test/helpers/testServer.js';
-import { payOutLeftoverCredit } from '../billingRun/payOutLeftoverCredit.js';
+import { issueCreditNotes } from '../billingRun/issueCreditNotes.js';
 
 const server = setUpTestServer();
 
@@ -89,7 +89,7 @@ test('pays out credit that arrives after the final invoice, once', async () => {
   await grantCredit(server, customer);
 
   await Promise.all(
-    Array.from({ length: 5 }, () => payOutLeftoverCredit(server.context)),
+    Array.from({ length: 5 }, () => issueCreditNotes(server.context)),
   );
 
   assert.deepEqual((await listAmountsEur(customer)).slice(2), [

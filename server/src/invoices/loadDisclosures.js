@@ -35,7 +35,7 @@ const gridAreaSchema = z.object({
   yearlyMeteringFeeEur: z.object({ standard: quantity, smart: quantity }),
 });
 
-function isWholeMix(sharesPct) {
+function isTotal100Pct(sharesPct) {
   const totalPct = Object.values(sharesPct).reduce((sum, pct) => sum + pct, 0);
   return Math.round(totalPct) === 100;
 }
@@ -43,7 +43,7 @@ function isWholeMix(sharesPct) {
 const fuelMixSchema = z.object({
   sharesPct: z
     .record(z.enum(ENERGY_SOURCES), quantity)
-    .refine(isWholeMix, 'The shares must add up to 100'),
+    .refine(isTotal100Pct, 'The shares must add up to 100'),
   co2gPerKwh: quantity,
   radioactiveWasteGPerKwh: quantity,
 });

@@ -34,7 +34,7 @@ import { findPayment, saveChargeId } from './queries.js';
  * @property {string} [cardToken] The result of a succeeded verification.
  */
 
-// Keeps an account from being used to try out stolen cards.
+// Limits card testing with stolen card numbers.
 const MAX_DAILY_VERIFICATION_COUNT = 20;
 
 const FAILURE_CODES_BY_STATUS = {
@@ -67,7 +67,7 @@ export async function verifyCard(context, customerId, card) {
   return cardToken;
 }
 
-// A processor forgets an idempotency key after a while, so an attempt that was
+// A processor expires its idempotency keys, so an attempt that was
 // interrupted is looked up before anything is charged.
 async function findOrCreateCharge({ billing, config }, payment) {
   if (payment.chargeId) {

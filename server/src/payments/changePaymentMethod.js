@@ -20,8 +20,8 @@ function enqueueConfirmation(db, paymentMethod) {
   });
 }
 
-// What the bank already has stays on the old mandate, or it would be paid twice.
-async function moveUnpaidInvoices(db, paymentMethod, today) {
+// An exported debit stays on the old mandate, or it would be collected twice.
+async function reassignPayments(db, paymentMethod, today) {
   const { id, customerId, type } = paymentMethod;
   if (type === 'sepa') {
     await redirectPendingRefunds(db, customerId, id);
@@ -64,7 +64,7 @@ export async function changePaymentMethod(context, { customerId, details }) {
       await enqueueConfirmation(db, savedMethod);
       return {
         paymentMethod: savedMethod,
-        retries: await moveUnpaidInvoices(db, savedMethod, toBerlinDate(now)),
+        retries: await reassignPayments(db, savedMethod, toBerlinDate(now)),
       };
     },
   );

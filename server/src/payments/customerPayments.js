@@ -26,7 +26,7 @@ export async function getPaymentMethod({ pool }, customerId) {
   return paymentMethod;
 }
 
-/** What waits for the customer: overdue invoices, and refunds that lack an IBAN. */
+/** The failed payments of overdue invoices, and the total of refunds without an IBAN. */
 export async function getPaymentAlerts({ pool }, customerId) {
   const [overduePayments, refundWithoutAccountEur] = await Promise.all([
     listOverduePayments(pool, customerId),

@@ -39,7 +39,7 @@ export async function startRetry(db, invoice, paymentMethod, today) {
   return findPayment(db, id);
 }
 
-/** Charges a card while the customer waits, and returns the payment as it then is. */
+/** Charges a card payment within the request, and returns the updated payment. */
 export async function completeRetry(context, payment) {
   if (payment.method !== 'card') {
     return describePayment(payment);

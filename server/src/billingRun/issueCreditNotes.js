@@ -2,7 +2,7 @@ import { getCalendarPeriod, toBerlinDate } from '@arnika/domain';
 import { runTransaction } from '../database/query.js';
 import { lockInvoiceCredits } from '../invoices/invoiceCredits.js';
 import { issueInvoice } from '../invoices/issueInvoice.js';
-import { listContractsWithLeftoverCredit } from './queries.js';
+import { listContractsWithRemainingCredit } from './queries.js';
 
 async function issueCreditNote(db, contract, now) {
   const credits = await lockInvoiceCredits(db, contract.customerId);
@@ -14,8 +14,8 @@ async function issueCreditNote(db, contract, now) {
 }
 
 /** Pays out invoice credit that arrived after a customer's final invoice. */
-export async function payOutLeftoverCredit({ pool, clock }) {
-  for (const contract of await listContractsWithLeftoverCredit(pool)) {
+export async function issueCreditNotes({ pool, clock }) {
+  for (const contract of await listContractsWithRemainingCredit(pool)) {
     await runTransaction(pool, db =>
       issueCreditNote(db, contract, clock.now()),
     );

@@ -77,7 +77,7 @@ function drawFooter(pdf, columns) {
 }
 
 /** Draws the header and footer of every page, once the page count is known. */
-export function drawStationery(pdf, { invoice, t }) {
+export function drawHeadersAndFooters(pdf, { invoice, t }) {
   const pageCount = pdf.bufferedPageRange().count;
   const footerColumns = t('footer');
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {

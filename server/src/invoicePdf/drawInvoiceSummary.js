@@ -87,7 +87,7 @@ function drawAmountCard(pdf, { invoice, summary, t }) {
 }
 
 /** Draws the top of the first page: both parties, the references and the amount. */
-export function drawLetter(pdf, view) {
+export function drawInvoiceSummary(pdf, view) {
   const { invoice, summary, t } = view;
   drawReferences(pdf, view);
   drawAddress(pdf, view);
