@@ -10,6 +10,7 @@ import {
   parseMeterNumberArgument,
   parseMeterTypeArgument,
 } from './parseMeterArguments.js';
+import { removeReading } from './removeReading.js';
 
 const CONFIRMED_HELP = 'accept an increase of more than 50,000 kWh a year';
 
@@ -33,6 +34,20 @@ async function runAddReading(
   );
 }
 
+async function runRemoveReading(context, contractArgument, { date }) {
+  const { id: contractId } = await resolveContractArgument(
+    context.pool,
+    contractArgument,
+  );
+  const { valueKwh } = await removeReading(context, {
+    contractId,
+    readAt: date,
+  });
+  context.print(
+    `Removed ${valueKwh} kWh on ${date} from contract ${contractId}.`,
+  );
+}
+
 async function runExchangeMeter(context, contractArgument, options) {
   const { id: contractId } = await resolveContractArgument(
     context.pool,
@@ -53,9 +68,9 @@ async function runExchangeMeter(context, contractArgument, options) {
 }
 
 export default function addMeterCommands(program, createAction) {
-  program
-    .command('readings')
-    .description('meter readings')
+  const readings = program.command('readings').description('meter readings');
+
+  readings
     .command('add')
     .description('record a reading from the grid operator or from support')
     .argument(...CONTRACT_ARGUMENT)
@@ -67,6 +82,17 @@ export default function addMeterCommands(program, createAction) {
     )
     .option('--confirmed', CONFIRMED_HELP)
     .action(createAction(runAddReading));
+
+  readings
+    .command('remove')
+    .description('remove a wrong reading, so that a lower one can be added')
+    .argument(...CONTRACT_ARGUMENT)
+    .requiredOption(
+      '--date <date>',
+      'the day of the reading',
+      parseDateArgument,
+    )
+    .action(createAction(runRemoveReading));
 
   program
     .command('meters')
