@@ -1,6 +1,7 @@
 import addAgentCommands from './agents/commands.js';
 import addBankCommands from './bank/commands.js';
 import addCatalogCommands from './catalog/commands.js';
+import addContractCommands from './contracts/commands.js';
 import addDatabaseCommands from './database/commands.js';
 import addCheckCommands from './health/commands.js';
 import addJobCommands from './jobs/commands.js';
@@ -18,6 +19,7 @@ export const ALL_COMMANDS = [
   addAgentCommands,
   addBankCommands,
   addCatalogCommands,
+  addContractCommands,
   addDatabaseCommands,
   addCheckCommands,
   addJobCommands,
