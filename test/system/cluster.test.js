@@ -8,7 +8,7 @@ import {
 } from '@arnika/domain';
 import { runAdminStatement } from '../../dev/backend/databases.js';
 import { emitMessage, logInAgent } from '../helpers/chatFlows.js';
-import { createEmailAddress } from '../helpers/customerFlows.js';
+import { createEmailAddress, createOrder } from '../helpers/customerFlows.js';
 import { DYNAMIC_ORDER, importPrices } from '../helpers/meteringFlows.js';
 import {
   getProductionEnv,
@@ -52,14 +52,17 @@ function waitForEvent(socket, name) {
 }
 
 async function signUpWithSupplyFromToday(order) {
+  // The workers run on the real clock, and would not send a backdated code.
+  const customer = await server.logIn();
   const now = new Date();
   server.context.clock.set(addMilliseconds(now, -20 * DAY_MS));
-  const customer = await server.signUp({
-    ...order,
-    startDate: toBerlinDate(now),
-  });
+  const { body: contract } = await customer.post(
+    '/contracts',
+    createOrder({ ...order, startDate: toBerlinDate(now) }),
+  );
+  await server.runCli('switches', 'confirm', contract.id);
   await server.setClock(now);
-  return customer;
+  return { ...customer, contract };
 }
 
 async function sendMessageAcrossProcesses(t, body) {
