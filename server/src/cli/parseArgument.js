@@ -1,5 +1,5 @@
 import { OperatorError } from '../errors.js';
-import { dateSchema, idParamsSchema } from '../http/schemas.js';
+import { dateSchema } from '../http/schemas.js';
 
 /** Validates a command-line value against a zod schema. */
 export function parseArgument(schema, value, expectation) {
@@ -8,10 +8,6 @@ export function parseArgument(schema, value, expectation) {
     throw new OperatorError(`"${value}" is not ${expectation}`);
   }
   return result.data;
-}
-
-export function parseContractId(value) {
-  return parseArgument(idParamsSchema.shape.id, value, 'a contract id (UUID)');
 }
 
 /** Accepts 2027-03-01 and 1.3.2027. */
