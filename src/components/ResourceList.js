@@ -48,6 +48,8 @@ export default function ResourceList({
   const paddingBottom = useBottomInset() + spacing.xs;
   const refreshControl = useRefreshControl(onRefresh);
   const hasData = resource.data !== undefined;
+  const canLoadMore =
+    Boolean(resource.data?.nextCursor) && !resource.loadMoreError;
 
   return (
     <FlashList
@@ -59,7 +61,9 @@ export default function ResourceList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      onEndReached={resource.loadMoreError ? undefined : resource.loadMore}
+      // FlashList calls this again for every new items array, so on the last
+      // page loadMore's state change would re-render without end.
+      onEndReached={canLoadMore ? resource.loadMore : undefined}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         <>

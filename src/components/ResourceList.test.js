@@ -43,6 +43,24 @@ test('loads the next page when the end is in view', async () => {
   expect(await screen.findByText('April')).toBeOnTheScreen();
 });
 
+test('asks for no more items at the end of the last page', async () => {
+  const resource = {
+    data: { items: [{ id: 1 }], nextCursor: null },
+    updatedAt: null,
+    loadMore: jest.fn(),
+  };
+
+  renderComponent(
+    <ResourceList
+      resource={resource}
+      renderItem={() => <AppText>May</AppText>}
+    />,
+  );
+
+  await screen.findByText('May');
+  expect(resource.loadMore).not.toHaveBeenCalled();
+});
+
 test('refreshes every loaded page', async () => {
   const titles = ['May', 'April'];
   renderComponent(<InvoiceList fetchPage={createPageFetcher(titles)} />);
