@@ -5,8 +5,9 @@ import Card from './Card';
 import Figure from './Figure';
 import Icon from './Icon';
 import Row from './Row';
+import { useTileStyle } from './TileRow';
 
-/** One labelled figure. Two share a <Row align="stretch">. */
+/** One labelled figure. Two share a TileRow. */
 export default function StatTile({
   icon,
   iconColor = colors.goldDark,
@@ -16,8 +17,9 @@ export default function StatTile({
   caption,
   ...cardProps
 }) {
+  const tileStyle = useTileStyle();
   return (
-    <Card accessible style={styles.tile} {...cardProps}>
+    <Card accessible style={[styles.tile, tileStyle]} {...cardProps}>
       <Row gap={6}>
         <Icon name={icon} size={17} color={iconColor} />
         <Caption style={styles.label}>{label}</Caption>
@@ -29,6 +31,6 @@ export default function StatTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: spacing.xs },
+  tile: { gap: spacing.xs },
   label: { flex: 1 },
 });

@@ -1,8 +1,9 @@
 import { G, Line, Path } from 'react-native-svg';
 import { colors, fonts } from '../../constants';
 import ChartLabel from './ChartLabel';
-import { estimateLabelWidth, LABEL_FONT_SIZE } from './getChartLayout';
+import { LABEL_FONT_SIZE } from './getChartLayout';
 
+const LEGEND_LINE_WIDTH = 21;
 const DASHED_STROKE = {
   stroke: colors.goldDark,
   strokeDasharray: '5 3',
@@ -24,22 +25,23 @@ function getStepPath(values, { getColumnLeft, getY }) {
 /** One value, or null, per bar. The label stands above the plot, clear of bars. */
 export default function ReferenceLine({ label, values, layout }) {
   const path = getStepPath(values, layout);
-  const labelLeft = layout.right - estimateLabelWidth(label);
+  const legendLeft = layout.right - LEGEND_LINE_WIDTH;
   return (
     <G>
       {/* The light line keeps the dashes visible where they cross dark bars. */}
       <Path d={path} fill="none" stroke={colors.card} strokeWidth={1.5} />
       <Path d={path} fill="none" {...DASHED_STROKE} />
       <Line
-        x1={labelLeft - 27}
-        x2={labelLeft - 6}
+        x1={legendLeft}
+        x2={layout.right}
         y1={7}
         y2={7}
         {...DASHED_STROKE}
       />
       <ChartLabel
-        x={labelLeft}
+        x={legendLeft - 6}
         y={LABEL_FONT_SIZE}
+        textAnchor="end"
         fill={colors.goldDark}
         fontFamily={fonts.bold}
       >

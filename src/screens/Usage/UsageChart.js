@@ -8,6 +8,7 @@ import {
   Row,
   SegmentedPills,
 } from '../../components';
+import { spacing } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 
 const UNITS = ['kwh', 'eur'];
@@ -71,22 +72,27 @@ export default function UsageChart({ usage, unit, onUnitChange }) {
   function renderHeader(bar) {
     const { primary, secondary } = formatAmounts(bar);
     return (
-      <Row>
-        <View style={styles.selection}>
-          <Caption>{describePeriod(t, resolution, bar)}</Caption>
-          <AppText variant="title">{primary}</AppText>
-          <Caption>{secondary}</Caption>
-        </View>
-        <SegmentedPills
-          label={t('usage.unit')}
-          options={UNITS.map(value => ({
-            value,
-            label: t(`usage.units.${value}`),
-          }))}
-          value={unit}
-          onChange={onUnitChange}
-        />
-      </Row>
+      // The captions get the full width: a wrapped one would move the chart mid-drag.
+      <View>
+        <Caption>{describePeriod(t, resolution, bar)}</Caption>
+        <Row>
+          <AppText variant="title" style={styles.amount}>
+            {primary}
+          </AppText>
+          <View style={styles.units}>
+            <SegmentedPills
+              label={t('usage.unit')}
+              options={UNITS.map(value => ({
+                value,
+                label: t(`usage.units.${value}`),
+              }))}
+              value={unit}
+              onChange={onUnitChange}
+            />
+          </View>
+        </Row>
+        <Caption>{secondary}</Caption>
+      </View>
     );
   }
 
@@ -114,5 +120,6 @@ export default function UsageChart({ usage, unit, onUnitChange }) {
 }
 
 const styles = StyleSheet.create({
-  selection: { flex: 1 },
+  amount: { flex: 1 },
+  units: { marginVertical: -spacing.sm },
 });

@@ -76,7 +76,7 @@ function UsageContent({ home, range }) {
         title={t('readings.title')}
         caption={
           lastReading
-            ? t('readings.form.last', lastReading)
+            ? t('usage.lastReading', lastReading)
             : t('readings.empty.title')
         }
         onPress={() => navigation.navigate('Readings')}
