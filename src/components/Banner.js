@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     marginBottom: -spacing.md,
     marginTop: -spacing.xs,
+    paddingVertical: spacing.md,
   },
 });

@@ -43,7 +43,7 @@ export default function HeaderTabs({ options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginTop: -spacing.sm, paddingHorizontal: 20 },
+  tabs: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
   tab: {
     borderBottomColor: colors.transparent,
     borderBottomWidth: 4,
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
   },
   selected: { borderBottomColor: colors.gold },
 });

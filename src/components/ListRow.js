@@ -9,6 +9,7 @@ import IconTile from './IconTile';
 import { IsInListGroupContext } from './ListGroup';
 import Row from './Row';
 import StatusPill from './StatusPill';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 /**
@@ -30,8 +31,9 @@ export default function ListRow({
   ...cardProps
 }) {
   const isInGroup = useContext(IsInListGroupContext);
-  // A smaller icon leaves room for words such as "Jahresabrechnung".
+  // The icon shrinks or is omitted to leave room for words such as "Jahresabrechnung".
   const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const hasDetail = Boolean(value || status);
   return (
     <Card
@@ -40,7 +42,9 @@ export default function ListRow({
       {...cardProps}
     >
       <Row gap={isNarrow ? spacing.sm : spacing.md}>
-        {icon && <IconTile icon={icon} tone={tone} size={isNarrow ? 32 : 42} />}
+        {icon && !hasLargeText && (
+          <IconTile icon={icon} tone={tone} size={isNarrow ? 32 : 42} />
+        )}
         <Row isSpread gap={spacing.sm} style={styles.content}>
           <View style={styles.text}>
             <AppText variant="label" isBold color={titleColor}>
@@ -49,7 +53,7 @@ export default function ListRow({
             <Caption>{caption}</Caption>
           </View>
           {hasDetail && (
-            <View style={styles.detail}>
+            <View style={[styles.detail, hasLargeText && styles.detailBelow]}>
               {Boolean(value) && (
                 <AppText variant="label" isBold color={valueColor}>
                   {value}
@@ -76,4 +80,5 @@ const styles = StyleSheet.create({
   // Below this width the detail wraps under the text instead of squeezing it.
   text: { flexBasis: 128, flexGrow: 1, flexShrink: 1 },
   detail: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  detailBelow: { alignItems: 'flex-start', width: '100%' },
 });

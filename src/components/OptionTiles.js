@@ -4,21 +4,16 @@ import AppText from './AppText';
 import Caption from './Caption';
 import Card from './Card';
 import Icon from './Icon';
-import Row from './Row';
+import TileRow, { useTileStyle } from './TileRow';
 
 /**
  * Presets side by side. options are { value, title, accessibilityLabel, icon?,
  * caption? }; label names the group.
  */
 export default function OptionTiles({ label, options, value, onChange }) {
+  const tileStyle = useTileStyle();
   return (
-    <Row
-      accessibilityRole="radiogroup"
-      accessibilityLabel={label}
-      gap={6}
-      align="stretch"
-      style={styles.group}
-    >
+    <TileRow accessibilityRole="radiogroup" accessibilityLabel={label} gap={6}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? colors.gold : colors.navy;
@@ -29,7 +24,7 @@ export default function OptionTiles({ label, options, value, onChange }) {
             accessibilityLabel={option.accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tile, isSelected && styles.selected]}
+            style={[styles.tile, tileStyle, isSelected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={22} color={color} />}
             <Caption color={color}>{option.caption}</Caption>
@@ -39,16 +34,14 @@ export default function OptionTiles({ label, options, value, onChange }) {
           </Card>
         );
       })}
-    </Row>
+    </TileRow>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexWrap: 'wrap', rowGap: 6 },
   tile: {
     alignItems: 'center',
     borderRadius: radii.input,
-    flexGrow: 1,
     gap: 0,
     padding: spacing.sm,
   },

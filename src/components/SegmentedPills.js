@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../constants';
+import { colors, LIMITED_FONT_SCALE, radii, sizes } from '../constants';
 import AppText from './AppText';
 import Row from './Row';
 import ScalePressable from './ScalePressable';
@@ -37,6 +37,7 @@ export default function SegmentedPills({
                 isBold
                 align="center"
                 color={isSelected ? colors.gold : colors.text}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               >
                 {option.label}
               </AppText>

@@ -19,10 +19,7 @@ export default function SwitchRow({
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [
-        styles.row,
-        (pressed || isDisabled) && styles.dimmed,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.dimmed]}
     >
       <View style={styles.text}>
         <AppText variant="label" isBold>
@@ -30,7 +27,7 @@ export default function SwitchRow({
         </AppText>
         <Caption>{caption}</Caption>
       </View>
-      <View aria-hidden style={styles.switch}>
+      <View aria-hidden style={[styles.switch, isDisabled && styles.dimmed]}>
         <Switch
           value={value}
           thumbColor={value ? colors.gold : colors.white}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Row, StatTile } from '../../components';
+import { StatTile, TileRow } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import CurrentPriceTile from '../Prices/CurrentPriceTile';
@@ -10,7 +10,7 @@ export default function HomeTiles({ home: { contract, co2SavedKg } }) {
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   return (
-    <Row align="stretch">
+    <TileRow>
       <CurrentPriceTile />
       {contract.tariff === 'fixed' && contract.status !== 'ended' && (
         <StatTile
@@ -28,6 +28,6 @@ export default function HomeTiles({ home: { contract, co2SavedKg } }) {
         unit={t('home.tiles.kg')}
         onPress={() => navigation.navigate('Impact')}
       />
-    </Row>
+    </TileRow>
   );
 }

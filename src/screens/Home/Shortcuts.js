@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Icon, ScalePressable, SectionCard } from '../../components';
-import { colors, LIMITED_FONT_SCALE, radii, spacing } from '../../constants';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Icon,
+  ScalePressable,
+  SectionCard,
+  useHasLargeText,
+} from '../../components';
+import { colors, radii, spacing } from '../../constants';
 
 const COMMON_SHORTCUTS = [
   { name: 'readings', icon: 'counter', screen: 'Readings' },
@@ -26,7 +32,7 @@ function getContractShortcut({ tariff, status, endDate }) {
 export default function Shortcuts({ contract }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLargeText = useWindowDimensions().fontScale >= LIMITED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const shortcuts = [getContractShortcut(contract), ...COMMON_SHORTCUTS];
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Row } from '../../components';
-import { colors, radii, spacing } from '../../constants';
+import { colors, LIMITED_FONT_SCALE, radii, spacing } from '../../constants';
 
 export default function ProfileHeader({ customer, contract }) {
   const { t } = useTranslation();
@@ -17,13 +17,19 @@ export default function ProfileHeader({ customer, contract }) {
         <AppText
           variant="label"
           color={colors.textSecondaryOnDark}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           numberOfLines={1}
           ellipsizeMode="middle"
         >
           {customer.email}
         </AppText>
         {contract && (
-          <AppText variant="caption" isBold color={colors.gold}>
+          <AppText
+            variant="caption"
+            isBold
+            color={colors.gold}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {t('profile.contractNumber', contract)}
           </AppText>
         )}
