@@ -1,16 +1,17 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 // Each function waits for its control. name and label are strings or RegExps.
 
 export async function pressControl(role, name, container = screen) {
-  await userEvent.press(
-    await container.findByRole(role, { name, disabled: false, busy: false }),
-  );
+  const control = await container.findByRole(role, {
+    name,
+    disabled: false,
+    busy: false,
+  });
+  // userEvent.press would hold each press for 130 ms of real time.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export function pressButton(name) {

@@ -1,5 +1,7 @@
 /* eslint-env jest */
+import { createCustomerFlows } from '../../helpers/customerFlows';
 import { startDevServer } from '../../helpers/devServer';
+import { createCliRunner } from './createCliRunner';
 
 const START_TIMEOUT_MS = 180_000;
 
@@ -9,9 +11,17 @@ const START_TIMEOUT_MS = 180_000;
  */
 export function setUpServer(options) {
   const server = {};
+  let cliRunner;
   beforeAll(async () => {
-    Object.assign(server, await startDevServer(options));
+    const devServer = await startDevServer(options);
+    cliRunner = createCliRunner(devServer.env);
+    const { runCli } = cliRunner;
+    const flows = createCustomerFlows({ url: devServer.url, runCli });
+    Object.assign(server, devServer, flows, { runCli });
   }, START_TIMEOUT_MS);
-  afterAll(() => server.stop?.());
+  afterAll(async () => {
+    await cliRunner?.stop();
+    await server.stop?.();
+  });
   return server;
 }

@@ -26,6 +26,10 @@ jest
   .spyOn(require('react-native'), 'findNodeHandle', 'get')
   .mockReturnValue(() => 1);
 
+// React records a stack trace for each element. At Jest's limit of 100 frames
+// that is a third of the rendering time.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from a real server arrive at any time, so act() cannot wrap them.
