@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { setApiUrl } from './api/client';
 import { startSocket } from './api/socket';
 import { revokeLoggedOutToken } from './stores/authentication';
+import { useChatDraft } from './stores/chatDraft';
 import { useClock } from './stores/clock';
 import {
   startConnectivityMonitor,
@@ -19,6 +20,7 @@ import { getToken, useSession } from './stores/session';
 
 async function restoreState(deviceLanguage) {
   await Promise.all([
+    useChatDraft.persist.rehydrate(),
     useClock.persist.rehydrate(),
     useSession.persist.rehydrate(),
     useQueue.persist.rehydrate(),

@@ -1,4 +1,4 @@
-import { MINUTE_MS, toBerlinDate } from '@arnika/domain';
+import { getHourStart, HOUR_MS, MINUTE_MS, toBerlinDate } from '@arnika/domain';
 import { useEffect, useState } from 'react';
 import { useConnectivity } from './connectivity';
 import { createPersistedStore } from './createPersistedStore';
@@ -6,7 +6,11 @@ import { createPersistedStore } from './createPersistedStore';
 // The Date header has whole seconds and arrives late, so less than this is noise.
 const OFFSET_TOLERANCE_MS = 2000;
 
-export const useClock = createPersistedStore('clock', { offsetMs: 0 });
+export const useClock = createPersistedStore({
+  storageKey: 'clock',
+  version: 1,
+  initialState: { offsetMs: 0 },
+});
 
 export function recordServerTime(dateHeader) {
   const offsetMs = Date.parse(dateHeader) - Date.now();
@@ -25,6 +29,11 @@ export function getToday() {
   return toBerlinDate(getNow());
 }
 
+function getHourStartMs() {
+  return getHourStart(getNow()).getTime();
+}
+
+/** Reads getValue again at each multiple of intervalMs. */
 function useClockValue(getValue, intervalMs) {
   const [value, setValue] = useState(getValue);
   const offsetMs = useClock(clock => clock.offsetMs);
@@ -32,9 +41,13 @@ function useClockValue(getValue, intervalMs) {
   const isForeground = useConnectivity(state => state.isForeground);
 
   useEffect(() => {
-    setValue(getValue());
-    const timer = setInterval(() => setValue(getValue()), intervalMs);
-    return () => clearInterval(timer);
+    let timer;
+    function updateValue() {
+      timer = setTimeout(updateValue, intervalMs - (getNow() % intervalMs));
+      setValue(getValue());
+    }
+    updateValue();
+    return () => clearTimeout(timer);
   }, [getValue, intervalMs, offsetMs, isForeground]);
 
   return value;
@@ -47,5 +60,10 @@ export function useNow(intervalMs = MINUTE_MS) {
 
 /** getToday(), re-rendering the component when the date changes. */
 export function useToday() {
-  return useClockValue(getToday, MINUTE_MS);
+  return useClockValue(getToday, HOUR_MS);
+}
+
+/** The start of the current hour, re-rendering the component on the hour. */
+export function useHourStartMs() {
+  return useClockValue(getHourStartMs, HOUR_MS);
 }

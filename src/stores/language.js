@@ -4,11 +4,15 @@ import { createPersistedStore } from './createPersistedStore';
 import { invalidateResources } from './resourceCache';
 import { getToken } from './session';
 
-export const useLanguageSetting = createPersistedStore('language', {
-  // null follows the device.
-  chosenLanguage: null,
-  // Whether the account, and so the e-mails, has the app's language.
-  isSynced: true,
+export const useLanguageSetting = createPersistedStore({
+  storageKey: 'language',
+  version: 1,
+  initialState: {
+    // null follows the device.
+    chosenLanguage: null,
+    // Whether the account, and so the e-mails, has the app's language.
+    isSynced: true,
+  },
 });
 
 let lastSync = Promise.resolve();

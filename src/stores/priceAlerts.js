@@ -5,7 +5,11 @@ import { useCustomer } from './session';
 const NO_THRESHOLDS = { lowCt: null, highCt: null };
 
 /** { [customerId]: { lowCt, highCt } }. A threshold of null is off. */
-export const useThresholdsByCustomer = createPersistedStore('priceAlerts', {});
+export const useThresholdsByCustomer = createPersistedStore({
+  storageKey: 'priceAlerts',
+  version: 1,
+  initialState: {},
+});
 
 /** The phone's notification permission; null until it has been read. */
 export const useNotificationPermission = create(() => ({ permission: null }));

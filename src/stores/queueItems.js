@@ -16,9 +16,13 @@ import { createPersistedStore } from './createPersistedStore';
  */
 
 /** The offline queue's storage. Screens use offlineQueue.js. */
-export const useQueue = createPersistedStore('queue', {
-  customerId: null,
-  items: [],
+export const useQueue = createPersistedStore({
+  storageKey: 'queue',
+  version: 1,
+  initialState: {
+    customerId: null,
+    items: [],
+  },
 });
 
 // A photo has a key of its own, because Android limits a row to about 2 MB.

@@ -50,7 +50,13 @@ function evictOldestEntries() {
 }
 
 function writeData(key, data) {
-  const entry = { data, updatedAt: getNow().getTime() };
+  // Most refetches change nothing, and the same reference re-renders nothing.
+  const cachedData = getResource(key);
+  const isUnchanged = JSON.stringify(data) === JSON.stringify(cachedData);
+  const entry = {
+    data: isUnchanged ? cachedData : data,
+    updatedAt: getNow().getTime(),
+  };
   updateEntry(key, { ...entry, error: null, isSlow: false });
   storeEntry(key, entry);
   evictOldestEntries();

@@ -9,14 +9,18 @@ const LOGGED_OUT = {
   hasContract: false,
 };
 
-export const useSession = createPersistedStore('session', {
-  ...LOGGED_OUT,
-  // The address whose session the server ended; Log in offers it again.
-  expiredEmail: null,
-  // A logged-out token that the server has not revoked yet.
-  unrevokedToken: null,
-  // The navigator discards every screen when this changes.
-  endedSessionCount: 0,
+export const useSession = createPersistedStore({
+  storageKey: 'session',
+  version: 1,
+  initialState: {
+    ...LOGGED_OUT,
+    // The address whose session the server ended; Log in offers it again.
+    expiredEmail: null,
+    // A logged-out token that the server has not revoked yet.
+    unrevokedToken: null,
+    // The navigator discards every screen when this changes.
+    endedSessionCount: 0,
+  },
 });
 
 export function getToken() {

@@ -17,12 +17,16 @@ import {
 } from '../../components';
 import { colors, fonts, radii, sizes, spacing } from '../../constants';
 import { translateViolation } from '../../i18n/errorMessages';
+import {
+  prependToDraft,
+  setDraftBody,
+  useDraftBody,
+} from '../../stores/chatDraft';
 import { enqueueItem } from '../../stores/offlineQueue';
 import { useAsyncAction } from '../../utils/useAsyncAction';
 import { usePhotoPicker } from '../../utils/usePhotoPicker';
 import { useUnsavedChangesGuard } from '../../utils/useUnsavedChangesGuard';
 import AddPhotoButton from './AddPhotoButton';
-import { prependToDraft, setDraftBody, useDraftBody } from './draft';
 
 export default function Composer() {
   const { t } = useTranslation();

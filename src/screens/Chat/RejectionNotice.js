@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Row, TextButton } from '../../components';
 import { colors, spacing } from '../../constants';
+import { prependToDraft } from '../../stores/chatDraft';
 import { discardItem, retryItem } from '../../stores/offlineQueue';
-import { prependToDraft } from './draft';
 
 /** Why the server refused a queued message, and what the customer can do about it. */
 export default function RejectionNotice({

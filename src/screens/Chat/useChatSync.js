@@ -1,5 +1,4 @@
 import { applyReadReceipt } from '@arnika/domain';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useSocketEvent } from '../../api/socket';
@@ -11,7 +10,6 @@ import {
   useChat,
 } from '../../stores/chat';
 import { showToast } from '../../utils/toasts';
-import { restoreDraft } from './draft';
 
 /** Keeps the thread current while a customer is logged in, whichever screen is open. */
 export function useChatSync() {
@@ -38,7 +36,4 @@ export function useChatSync() {
   useSocketEvent('message:read', receipt =>
     updateThread(thread => applyReadReceipt(thread, receipt)),
   );
-  useEffect(() => {
-    restoreDraft();
-  }, []);
 }

@@ -1,16 +1,17 @@
 import { applyReadReceipt, listUnreadIds } from '@arnika/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { sendReadReceipt } from '../../api/chat';
+import { useSocketEvent } from '../../api/socket';
 import { updateThread } from '../../stores/chat';
 import { useConnectivity } from '../../stores/connectivity';
 
-async function markRead(messageIds) {
+async function markMessagesRead(messageIds) {
   try {
     const { readAt } = await sendReadReceipt(messageIds.at(-1));
     updateThread(thread => applyReadReceipt(thread, { messageIds, readAt }));
   } catch {
-    // The replies stay unread, so the catch-up after a reconnect sends it again.
+    // The replies stay unread, so the receipt is sent again on reconnect.
   }
 }
 
@@ -19,10 +20,13 @@ export function useReadReceipts(thread) {
   const isFocused = useIsFocused();
   const isForeground = useConnectivity(state => state.isForeground);
 
-  useEffect(() => {
+  const markVisibleRepliesRead = useCallback(() => {
     const unreadIds = listUnreadIds(thread, 'agent');
     if (isFocused && isForeground && unreadIds.length > 0) {
-      markRead(unreadIds);
+      markMessagesRead(unreadIds);
     }
   }, [isFocused, isForeground, thread]);
+
+  useEffect(markVisibleRepliesRead, [markVisibleRepliesRead]);
+  useSocketEvent('connect', markVisibleRepliesRead);
 }

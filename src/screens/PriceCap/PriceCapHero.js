@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Figure, HeroCard, StatusPill } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
+import { useNow } from '../../stores/clock';
 import { describePriceCaps } from './priceCapStatus';
 
 export default function PriceCapHero({ priceCaps }) {
   const { t } = useTranslation();
   const { formatCt } = useFormat();
+  const now = useNow();
   const [cap] = priceCaps;
-  const status = cap && describePriceCaps(t, priceCaps);
+  const status = cap && describePriceCaps(t, priceCaps, now);
 
   return (
     <HeroCard

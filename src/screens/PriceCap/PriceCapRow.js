@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components';
+import { useNow } from '../../stores/clock';
 import { useHome } from '../../stores/useHome';
 import { describePriceCaps, usePriceCap } from './priceCapStatus';
 
 function DynamicTariffRow({ contract }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const priceCaps = usePriceCap().data?.priceCaps ?? [];
   const openScreen = () => navigation.navigate('PriceCap');
 
@@ -25,7 +27,7 @@ function DynamicTariffRow({ contract }) {
       icon="shield-check-outline"
       title={t('priceCap.title')}
       caption={t('priceCap.terms', priceCaps[0])}
-      status={describePriceCaps(t, priceCaps)}
+      status={describePriceCaps(t, priceCaps, now)}
       onPress={openScreen}
     />
   );

@@ -1,6 +1,5 @@
 import { addDays, toBerlinDate } from '@arnika/domain';
 import { fetchPriceCap } from '../../api/prices';
-import { getNow } from '../../stores/clock';
 import { useResource } from '../../stores/useResource';
 
 export function usePriceCap() {
@@ -13,8 +12,8 @@ export function getLastDate(endsAt) {
 }
 
 /** The pill's `label` and `tone`, and a `note`, for the running caps of GET /price-cap. */
-export function describePriceCaps(t, [cap, nextCap]) {
-  if (new Date(cap.startsAt) > getNow()) {
+export function describePriceCaps(t, [cap, nextCap], now) {
+  if (new Date(cap.startsAt) > now) {
     return {
       label: t('priceCap.status.booked'),
       tone: 'info',

@@ -2,6 +2,7 @@ import { listPriceAlerts } from '@arnika/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner, Caption, ResourceView, Screen } from '../../components';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useHourStartMs } from '../../stores/clock';
 import {
   useNotificationPermission,
   usePriceAlertThresholds,
@@ -10,7 +11,6 @@ import { useAsyncAction } from '../../utils/useAsyncAction';
 import NoHourlyPrices from './NoHourlyPrices';
 import ScheduledAlerts from './ScheduledAlerts';
 import ThresholdCard from './ThresholdCard';
-import { useHourStartMs } from './useHourStartMs';
 import { useHasHourlyPrices, usePrices } from './usePrices';
 
 const MIN_THRESHOLD_CT = -20;

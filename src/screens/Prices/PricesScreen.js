@@ -2,10 +2,10 @@ import { addDays, toBerlinDate } from '@arnika/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResourceView, Screen } from '../../components';
+import { useHourStartMs } from '../../stores/clock';
 import CheapestWindows from './CheapestWindows';
 import NoHourlyPrices from './NoHourlyPrices';
 import PriceDay from './PriceDay';
-import { useHourStartMs } from './useHourStartMs';
 import { useHasHourlyPrices, usePrices } from './usePrices';
 
 const DAYS = ['today', 'tomorrow'];

@@ -1,8 +1,8 @@
 import { findHourlyPrice } from '@arnika/domain';
 import { fetchPrices } from '../../api/prices';
+import { useHourStartMs } from '../../stores/clock';
 import { useHome } from '../../stores/useHome';
 import { useResource } from '../../stores/useResource';
-import { useHourStartMs } from './useHourStartMs';
 
 /** Whether the customer pays hourly prices; undefined until the contract is known. */
 export function useHasHourlyPrices() {

@@ -4,7 +4,7 @@
  */
 export function createSessionStorage(customer) {
   const { token, id, email, name, language, referralCode, contract } = customer;
-  const serializeState = state => JSON.stringify({ state, version: 0 });
+  const serializeState = state => JSON.stringify({ state, version: 1 });
   return {
     session: serializeState({
       token,

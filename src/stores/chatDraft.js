@@ -1,10 +1,14 @@
-import { createPersistedStore } from '../../stores/createPersistedStore';
-import { useSession } from '../../stores/session';
+import { createPersistedStore } from './createPersistedStore';
+import { useSession } from './session';
 
 // Like the offline queue, the draft outlives a session, for its own customer only.
-const useDraft = createPersistedStore('chatDraft', {
-  customerId: null,
-  body: '',
+export const useChatDraft = createPersistedStore({
+  storageKey: 'chatDraft',
+  version: 1,
+  initialState: {
+    customerId: null,
+    body: '',
+  },
 });
 
 function getCustomerId() {
@@ -15,20 +19,16 @@ function getOwnBody({ customerId, body }) {
   return customerId === getCustomerId() ? body : '';
 }
 
-export function restoreDraft() {
-  return useDraft.persist.rehydrate();
-}
-
 export function useDraftBody() {
-  return useDraft(getOwnBody);
+  return useChatDraft(getOwnBody);
 }
 
 export function setDraftBody(body) {
-  useDraft.setState({ customerId: getCustomerId(), body });
+  useChatDraft.setState({ customerId: getCustomerId(), body });
 }
 
 /** Puts an unsent text in front of whatever has been typed since. */
 export function prependToDraft(body) {
-  const typedBody = getOwnBody(useDraft.getState());
+  const typedBody = getOwnBody(useChatDraft.getState());
   setDraftBody([body, typedBody].filter(Boolean).join('\n'));
 }
