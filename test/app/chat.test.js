@@ -36,11 +36,11 @@ async function queueTwoMessagesOffline(app) {
   await app.goOffline();
   await sendText('Text 1');
   await sendText('Text 2');
-  await waitFor(() => expect(screen.getAllByText('Queued')).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByText('Queued')).toHaveLength(2));
 }
 
 async function expectTwoMessagesOnce(customer) {
-  await waitFor(() => expect(screen.getAllByText(/Sent$/)).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByText(/Sent$/)).toHaveLength(2));
   expect(screen.getAllByText(/^Text \d$/)).toHaveLength(2);
   expect(await listMessageBodies(customer)).toEqual(['Text 1', 'Text 2']);
 }

@@ -6,34 +6,39 @@ import { pipeline } from 'node:stream';
 export async function startNetworkProxy(targetUrl) {
   const { hostname, port } = new URL(targetUrl);
   const clientSockets = new Set();
-  let isConnected = true;
+  let status = 'connected';
 
   const server = net.createServer(clientSocket => {
-    if (!isConnected) {
+    if (status === 'disconnected') {
       clientSocket.resetAndDestroy();
       return;
     }
-    const targetSocket = net.connect(port, hostname);
     clientSockets.add(clientSocket);
+    if (status === 'stalled') {
+      clientSocket.on('error', () => clientSockets.delete(clientSocket));
+      return;
+    }
+    const targetSocket = net.connect(port, hostname);
     pipeline(clientSocket, targetSocket, clientSocket, () =>
       clientSockets.delete(clientSocket),
     );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function disconnect() {
-    isConnected = false;
+  function closeConnections(nextStatus) {
+    status = nextStatus;
     clientSockets.forEach(socket => socket.destroy());
   }
 
   return {
     url: `http://127.0.0.1:${server.address().port}`,
-    disconnect,
+    disconnect: () => closeConnections('disconnected'),
+    stall: () => closeConnections('stalled'),
     connect() {
-      isConnected = true;
+      status = 'connected';
     },
     async stop() {
-      disconnect();
+      closeConnections('disconnected');
       await once(server.close(), 'close');
     },
   };

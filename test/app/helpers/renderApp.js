@@ -55,6 +55,8 @@ export async function renderApp(
       proxy.disconnect();
       return setConnected(false);
     },
+    /** NetInfo stays online, but no request gets an answer. */
+    stallNetwork: proxy.stall,
     goOnline() {
       proxy.connect();
       return setConnected(true);
