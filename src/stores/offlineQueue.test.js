@@ -164,6 +164,16 @@ test('uploads a photo once although its item is retried', async () => {
   expect(sendReading.mock.calls[1][0].photoPath).toBe('/photos/1');
 });
 
+test('uploads the photo again when a rejected item is retried', async () => {
+  const { idempotencyKey } = await addItem(createReading(1, 'photo'));
+  failNextSend(422);
+  await flushQueue();
+
+  await retryItem(idempotencyKey);
+
+  expect(uploadPhoto).toHaveBeenCalledTimes(2);
+});
+
 test('deletes the photo of a discarded item', async () => {
   const { idempotencyKey } = await addItem(createReading(1, 'photo'));
   expect(await countStoredPhotos()).toBe(1);

@@ -47,7 +47,8 @@ async function advanceItem(item) {
     }
     const { status, code, field } = error;
     const rejection = { status, code, field, message: translateError(error) };
-    updateItem(idempotencyKey, { rejection });
+    // The server deletes unattached photos, so a later retry uploads it again.
+    updateItem(idempotencyKey, { rejection, photoPath: undefined });
   }
 }
 
