@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as configApi from '../../src/api/config';
 import {
   EVENING,
   MORNING,
@@ -161,6 +162,21 @@ test('explains devices to a customer with a standard meter', async () => {
   await pressTab('Devices');
 
   expect(await screen.findByText('Devices need a smart meter')).toBeVisible();
+});
+
+test('offers no connection when the server has no device provider', async () => {
+  const { body: config } = await server.api.get('/config');
+  const configSpy = jest
+    .spyOn(configApi, 'fetchConfig')
+    .mockResolvedValue({ ...config, deviceVendors: [] });
+  const customer = await server.signUp({ meterType: 'smart' });
+  await renderApp(server, { customer });
+
+  await pressTab('Devices');
+
+  expect(await screen.findByText("Devices aren't available yet")).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Connect device' })).toBeNull();
+  configSpy.mockRestore();
 });
 
 // It moves the clock, so it comes last.

@@ -23,12 +23,11 @@ function DeviceList({ devices, contract, connectAction }) {
     );
   }
   if (devices.length === 0) {
-    const name = connectAction ? 'empty' : 'noVendors';
     return (
       <EmptyState
         icon="ev-station"
-        title={t(`devices.${name}.title`)}
-        message={t(`devices.${name}.message`)}
+        title={t('devices.empty.title')}
+        message={t('devices.empty.message')}
         action={connectAction}
       />
     );
@@ -45,27 +44,38 @@ export default function DevicesScreen({ navigation }) {
   const { t } = useTranslation();
   const devices = useDevices();
   const { data: home } = useHome();
-  const { data: config } = useConfig();
+  const config = useConfig();
   const isOnline = useIsOnline();
+  const vendorCount = config.data?.deviceVendors.length;
 
   const connectAction = {
     icon: 'plus',
     label: t('devices.connect.title'),
-    isDisabled: !isOnline || !config,
+    isDisabled: !isOnline,
     onPress: () => navigation.navigate('ConnectDevice'),
   };
-  const hasNoVendors = config?.deviceVendors.length === 0;
 
   return (
-    <Screen title={t('common.tabs.Devices')} onRefresh={devices.refresh}>
+    <Screen
+      title={t('common.tabs.Devices')}
+      onRefresh={() => Promise.all([devices.refresh(), config.refresh()])}
+    >
       <ResourceView resource={devices} skeletonHeights={[170, 150, 150]}>
-        {({ items }) => (
-          <DeviceList
-            devices={items}
-            contract={home?.contract}
-            connectAction={hasNoVendors ? null : connectAction}
-          />
-        )}
+        {({ items }) =>
+          vendorCount === 0 && items.length === 0 ? (
+            <EmptyState
+              icon="ev-station"
+              title={t('devices.noVendors.title')}
+              message={t('devices.noVendors.message')}
+            />
+          ) : (
+            <DeviceList
+              devices={items}
+              contract={home?.contract}
+              connectAction={vendorCount > 0 ? connectAction : null}
+            />
+          )
+        }
       </ResourceView>
     </Screen>
   );
