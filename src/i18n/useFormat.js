@@ -10,6 +10,9 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+/** Shown in place of a figure that is null. */
+export const UNKNOWN_VALUE = '–';
+
 /** The domain's formatters and number parser, without their language parameter. */
 export function useFormat() {
   const { language } = useTranslation().i18n;

@@ -4,15 +4,16 @@ import WelcomeScreen from '../screens/Auth/WelcomeScreen';
 import billingScreens from '../screens/Billing/screens';
 import chatScreens from '../screens/Chat/screens';
 import devicesScreens from '../screens/Devices/screens';
-import homeScreens from '../screens/Home/screens';
+import impactScreens from '../screens/Impact/screens';
+import partnersScreens from '../screens/Partners/screens';
 import paymentsScreens from '../screens/Payments/screens';
 import priceCapScreens from '../screens/PriceCap/screens';
 import pricesScreens from '../screens/Prices/screens';
 import profileScreens from '../screens/Profile/screens';
 import readingsScreens from '../screens/Readings/screens';
-import rewardsScreens from '../screens/Rewards/screens';
+import referralsScreens from '../screens/Referrals/screens';
 import signUpScreens from '../screens/SignUp/screens';
-import usageScreens from '../screens/Usage/screens';
+import walletScreens from '../screens/Wallet/screens';
 import { useSession } from '../stores/session';
 import Tabs from './Tabs';
 
@@ -31,14 +32,15 @@ const customerScreens = [
   ...billingScreens,
   ...chatScreens,
   ...devicesScreens,
-  ...homeScreens,
+  ...impactScreens,
+  ...partnersScreens,
   ...paymentsScreens,
   ...priceCapScreens,
   ...pricesScreens,
   ...profileScreens,
   ...readingsScreens,
-  ...rewardsScreens,
-  ...usageScreens,
+  ...referralsScreens,
+  ...walletScreens,
 ];
 
 // When the list changes, the stack drops the screens that are no longer in it

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Gradient, Icon, Row, ScalePressable } from '../components';
 import { colors, radii, sizes, spacing } from '../constants';
 
@@ -12,6 +12,9 @@ const TAB_ICONS = {
   Billing: 'receipt-text',
   Profile: 'account',
 };
+
+// VoiceOver ignores 'tablist', and Android throws on 'tabbar'.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 function TabButton({ tabName, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -62,7 +65,7 @@ export default function TabBar({ state, navigation, insets }) {
       ]}
     >
       <Row
-        accessibilityRole="tablist"
+        accessibilityRole={TAB_BAR_ROLE}
         testID="tab-bar"
         gap={0}
         style={styles.bar}

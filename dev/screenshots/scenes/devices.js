@@ -49,6 +49,10 @@ const SMART_METER_SCENES = {
   },
   'car-offline': tools => openCar(tools, { changes: { online: false } }),
   'car-not-enough-time': tools => openCar(tools, { leadHourCount: 1 }),
+  'car-charge-now': async tools => {
+    await openCar(tools);
+    await tools.pressButton(tools.t('devices.car.chargeNow'));
+  },
   'car-target': async tools => {
     await openCar(tools);
     await tools.page.getByText(tools.t('devices.car.readyBy')).click();
@@ -56,6 +60,12 @@ const SMART_METER_SCENES = {
   car: openCar,
   charges: tools => openDeviceScreen(tools, 'Charges', CAR_INDEX),
   settings: tools => openDeviceScreen(tools, 'DeviceSettings', CAR_INDEX),
+  remove: async tools => {
+    await openDeviceScreen(tools, 'DeviceSettings', CAR_INDEX);
+    await tools.pressButton(tools.t('devices.settings.remove.label'));
+  },
+  'hvac-offline': tools =>
+    openDeviceScreen(tools, 'Hvac', AIR_CONDITIONER_INDEX, { online: false }),
   list: async tools => {
     await prepareDevice(tools, AIR_CONDITIONER_INDEX, { online: false });
     await tools.openTab('Devices');
@@ -82,6 +92,11 @@ export default [
   {
     name: 'devices-standard-meter',
     login: 'standard',
+    run: ({ openTab }) => openTab('Devices'),
+  },
+  {
+    name: 'devices-ended-contract',
+    login: 'ended',
     run: ({ openTab }) => openTab('Devices'),
   },
 ];

@@ -33,4 +33,17 @@ export default [
       await pressControl('radio', /^40/);
     },
   },
+  {
+    name: 'prices-cap-removal',
+    login: 'smart',
+    async run({ t, openScreen, pressButton }) {
+      await openScreen('PriceCap');
+      await pressButton(t('priceCap.removal.button'));
+    },
+  },
+  {
+    name: 'prices-fixed-tariff',
+    login: 'standard',
+    run: ({ openScreen }) => openScreen('Prices'),
+  },
 ];

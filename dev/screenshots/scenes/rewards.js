@@ -61,6 +61,11 @@ export default [
     login: 'new',
     run: ({ openScreen }) => openScreen(screenName),
   })),
+  ...['Referrals', 'Perks', 'Impact'].map(screenName => ({
+    name: `${screenName.toLowerCase()}-ended-contract`,
+    login: 'ended',
+    run: ({ openScreen }) => openScreen(screenName),
+  })),
   ...Object.entries(STORE_STEPS).map(([name, selectors]) => ({
     name,
     login: 'standard',

@@ -7,7 +7,7 @@ export default function AddPhotoButton({ picker }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function pickWith(pickPhoto) {
+  function closeSheetAndPick(pickPhoto) {
     setIsSheetOpen(false);
     pickPhoto();
   }
@@ -28,12 +28,12 @@ export default function AddPhotoButton({ picker }) {
         <ListRow
           icon="camera-outline"
           title={t('chat.composer.takePhoto')}
-          onPress={() => pickWith(picker.takePhoto)}
+          onPress={() => closeSheetAndPick(picker.takePhoto)}
         />
         <ListRow
           icon="image-outline"
           title={t('chat.composer.choosePhoto')}
-          onPress={() => pickWith(picker.choosePhoto)}
+          onPress={() => closeSheetAndPick(picker.choosePhoto)}
         />
       </Sheet>
     </>

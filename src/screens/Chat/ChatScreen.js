@@ -17,7 +17,7 @@ import { listThreadRows } from './listThreadRows';
 import MessageList from './MessageList';
 import { useReadReceipts } from './useReadReceipts';
 
-function Placeholder({ chat }) {
+function EmptyThread({ chat }) {
   const { t } = useTranslation();
   return chat.data ? (
     <EmptyState
@@ -66,7 +66,7 @@ export default function ChatScreen() {
       {hasRows ? (
         <MessageList rows={rows} olderCursor={thread.olderCursor} />
       ) : (
-        <Placeholder chat={chat} />
+        <EmptyThread chat={chat} />
       )}
     </Screen>
   );

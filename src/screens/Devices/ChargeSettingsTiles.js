@@ -12,13 +12,14 @@ export default function ChargeSettingsTiles({ plan, ...tileProps }) {
         icon="clock-edit-outline"
         label={t('devices.car.readyBy')}
         value={plan.readyTime}
-        unit={describeDay(t, plan.readyBy, today)}
+        caption={describeDay(t, plan.readyBy, today)}
         {...tileProps}
       />
       <StatTile
         icon="battery-charging-high"
         label={t('devices.car.target')}
         value={t('devices.percent', { value: plan.targetPct })}
+        caption={t('devices.car.battery')}
         {...tileProps}
       />
     </Row>

@@ -7,9 +7,8 @@ import {
   ResourceList,
   Screen,
 } from '../../components';
-import { useFormat } from '../../i18n/useFormat';
+import { UNKNOWN_VALUE, useFormat } from '../../i18n/useFormat';
 import ChargeRow from './ChargeRow';
-import { UNKNOWN_VALUE } from './deviceDisplay';
 import { useCharges } from './deviceResources';
 
 function ChargeTotals({ totals: { totalKwh, totalSavingEur } }) {

@@ -14,7 +14,8 @@ import {
   Stepper,
 } from '../../components';
 import { colors, radii, sizes, spacing } from '../../constants';
-import { MODE_ICONS, UNKNOWN_VALUE } from './deviceDisplay';
+import { UNKNOWN_VALUE } from '../../i18n/useFormat';
+import { MODE_ICONS } from './deviceDisplay';
 
 function ModeOption({ mode, isSelected, ...pressableProps }) {
   const { t } = useTranslation();

@@ -24,20 +24,20 @@ import {
   KIND_ROUTES,
 } from './deviceDisplay';
 
-function getTexts(t, device, today) {
+function getCardTexts(t, device, today) {
   const { state, plan, schedule } = device;
   if (device.kind === 'ev') {
     return {
       caption: describePlugState(t, state),
       value: t('devices.percent', { value: state.batteryPct }),
       unit: plan && t('devices.summary.goal', { ...plan }),
-      outlook: describeCharging(t, device),
+      nextEvent: describeCharging(t, device),
     };
   }
   return {
     caption: describeClimate(t, state),
     ...describeRoomTemperature(t, state),
-    outlook: describeNextChange(t, schedule, today),
+    nextEvent: describeNextChange(t, schedule, today),
   };
 }
 
@@ -45,7 +45,11 @@ export default function DeviceCard({ device }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { caption, value, unit, outlook } = getTexts(t, device, useToday());
+  const { caption, value, unit, nextEvent } = getCardTexts(
+    t,
+    device,
+    useToday(),
+  );
   const isGreyedOut = !isReachable(device);
   const color = isGreyedOut ? colors.textSecondary : colors.text;
 
@@ -70,8 +74,8 @@ export default function DeviceCard({ device }) {
         />
       )}
       <Row gap={spacing.sm} style={styles.footer}>
-        <AppText variant="label" color={color} style={styles.outlook}>
-          {isGreyedOut ? describeLastSeen(t, device, now) : outlook}
+        <AppText variant="label" color={color} style={styles.nextEvent}>
+          {isGreyedOut ? describeLastSeen(t, device, now) : nextEvent}
         </AppText>
         <Icon name="chevron-right" color={colors.textSecondary} />
       </Row>
@@ -86,5 +90,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     paddingTop: spacing.md,
   },
-  outlook: { flex: 1 },
+  nextEvent: { flex: 1 },
 });

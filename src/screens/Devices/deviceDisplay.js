@@ -1,13 +1,11 @@
 import {
   countDays,
-  DAY_MS,
-  HOUR_MS,
   MINUTE_MS,
   toBerlinDate,
   usesTargetTemperature,
 } from '@arnika/domain';
-
-export const UNKNOWN_VALUE = '–';
+import { UNKNOWN_VALUE } from '../../i18n/useFormat';
+import { toLargestTimeUnit } from '../../utils/toLargestTimeUnit';
 
 export const KIND_ICONS = { ev: 'car-electric', hvac: 'heat-pump-outline' };
 export const KIND_ROUTES = { ev: 'Car', hvac: 'Hvac' };
@@ -71,12 +69,8 @@ export function describeDay(t, instant, today) {
 /** "Last seen 5 minutes ago". */
 export function describeLastSeen(t, { lastSeenAt }, now) {
   const ageMs = Math.max(now - new Date(lastSeenAt), MINUTE_MS);
-  const [unit, unitMs] = [
-    ['days', DAY_MS],
-    ['hours', HOUR_MS],
-    ['minutes', MINUTE_MS],
-  ].find(([, durationMs]) => ageMs >= durationMs);
-  return t(`devices.lastSeen.${unit}`, { count: Math.floor(ageMs / unitMs) });
+  const { unit, count } = toLargestTimeUnit(ageMs);
+  return t(`devices.lastSeen.${unit}`, { count });
 }
 
 /** "Heat · 21.5 °C", or only the mode if it has no target. */

@@ -34,6 +34,8 @@ export function reloadDevices() {
 /** Follows what the server reports about devices, whichever screen is open. */
 export function useDeviceUpdates() {
   useSocketEvent('devices:update', reloadDevices);
+  // Events that were emitted while the socket was down are not repeated.
+  useSocketEvent('connect', reloadDevices);
 }
 
 export function setCachedDevices(deviceList) {

@@ -1,4 +1,4 @@
-import { UNKNOWN_VALUE } from './deviceDisplay';
+import { UNKNOWN_VALUE } from '../../i18n/useFormat';
 
 /** "24.2 ct", or that the hour has no price yet. format is useFormat's result. */
 export function describePrice(t, format, { priceCt }) {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, StatusPill } from '../../components';
-import CopyableCode from '../../components/CopyableCode';
+import { Button, CopyableCode, Row, StatusPill } from '../../components';
 import PartnerCard from './PartnerCard';
 
 const CATEGORY_STYLES = {

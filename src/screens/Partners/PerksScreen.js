@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { fetchPerks } from '../../api/rewards';
-import { EmptyState, ResourceView, Screen } from '../../components';
-import Headline from '../../components/Headline';
+import { EmptyState, Headline, ResourceView, Screen } from '../../components';
 import { useToday } from '../../stores/clock';
 import { useResource } from '../../stores/useResource';
 import PerkCard from './PerkCard';

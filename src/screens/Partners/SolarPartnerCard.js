@@ -8,7 +8,9 @@ import SolarLeadSheet from './SolarLeadSheet';
 const POSTCODE_LENGTH = 5;
 
 function formatRegions(regions) {
-  return regions.map(prefix => prefix.padEnd(POSTCODE_LENGTH, 'x')).join(', ');
+  return regions
+    .map(prefix => (prefix.length < POSTCODE_LENGTH ? `${prefix}…` : prefix))
+    .join(', ');
 }
 
 export default function SolarPartnerCard({ partner }) {

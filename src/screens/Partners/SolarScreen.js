@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { fetchSolarPartners } from '../../api/rewards';
 import {
   EmptyState,
+  Headline,
   ResourceView,
   Screen,
   SectionTitle,
 } from '../../components';
-import Headline from '../../components/Headline';
 import { useResource } from '../../stores/useResource';
 import SolarPartnerCard from './SolarPartnerCard';
 

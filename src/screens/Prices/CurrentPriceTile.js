@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StatTile } from '../../components';
-import { useFormat } from '../../i18n/useFormat';
+import { UNKNOWN_VALUE, useFormat } from '../../i18n/useFormat';
 import { useCurrentPrice, useHasHourlyPrices } from './usePrices';
 
 export default function CurrentPriceTile() {
@@ -17,7 +17,7 @@ export default function CurrentPriceTile() {
     <StatTile
       icon="chart-timeline-variant"
       label={t('prices.priceNow')}
-      value={price ? formatNumber(price.priceCt, 1) : t('prices.unknownValue')}
+      value={price ? formatNumber(price.priceCt, 1) : UNKNOWN_VALUE}
       unit={t('prices.unit')}
       onPress={() => navigation.navigate('Prices')}
     />

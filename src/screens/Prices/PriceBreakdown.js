@@ -10,7 +10,7 @@ export default function PriceBreakdown({ price, dynamicComponentCt }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const formatPart = partCt =>
-    t('prices.breakdown.value', { value: formatNumber(partCt, 3) });
+    t('prices.breakdown.value', { value: formatNumber(partCt, 2, 3) });
   const reductionCt =
     price.priceCt -
     calculateDynamicPriceCt(price.wholesaleEurMwh, dynamicComponentCt);

@@ -1,16 +1,16 @@
 import { REWARD_AMOUNTS_EUR } from '@arnika/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fetchReferrals } from '../../api/rewards';
 import {
   Banner,
   Button,
+  CopyableCode,
+  Headline,
   ResourceView,
   Screen,
   SectionTitle,
 } from '../../components';
-import CopyableCode from '../../components/CopyableCode';
-import Headline from '../../components/Headline';
-import { fetchReferrals } from '../../api/rewards';
 import { translateError } from '../../i18n/errorMessages';
 import { usePagedResource } from '../../stores/usePagedResource';
 import ReferralRow from './ReferralRow';

@@ -1,9 +1,7 @@
 import {
   calculateHourlyCostCt,
-  DAY_MS,
   HOUR_MS,
   LIVE_WATTS_TIMEOUT_MS,
-  MINUTE_MS,
 } from '@arnika/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -17,22 +15,15 @@ import { useNow } from '../../stores/clock';
 import { setResource } from '../../stores/resourceCache';
 import { useHome } from '../../stores/useHome';
 import { useResource } from '../../stores/useResource';
+import { toLargestTimeUnit } from '../../utils/toLargestTimeUnit';
 import { useCurrentPrice } from '../Prices/usePrices';
 import WattsTrace from './WattsTrace';
 
 const SECOND_MS = 1000;
-const AGE_UNITS = [
-  { unit: 'days', unitMs: DAY_MS },
-  { unit: 'hours', unitMs: HOUR_MS },
-  { unit: 'minutes', unitMs: MINUTE_MS },
-  { unit: 'seconds', unitMs: SECOND_MS },
-];
 
 function describeAge(t, ageMs) {
-  const { unit, unitMs } = AGE_UNITS.find(
-    candidate => ageMs >= candidate.unitMs,
-  );
-  return t(`live.age.${unit}`, { count: Math.floor(ageMs / unitMs) });
+  const { unit, count } = toLargestTimeUnit(ageMs);
+  return t(`live.age.${unit}`, { count });
 }
 
 function PowerCard({

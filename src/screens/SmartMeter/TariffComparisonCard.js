@@ -18,7 +18,7 @@ function getOutcome(savingEur) {
   if (savingEur === 0) {
     return 'equal';
   }
-  return savingEur > 0 ? 'cheaper' : 'dearer';
+  return savingEur > 0 ? 'cheaper' : 'moreExpensive';
 }
 
 /** A smart meter's period on both tariffs. It renders nothing without priced consumption. */

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { cancelVoucher } from '../../api/rewards';
 import { ListRow, Row, TextButton } from '../../components';
-import { colors } from '../../constants';
+import { colors, spacing } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import { requestConfirmation } from '../../stores/confirmation';
 import { useIsOnline } from '../../stores/connectivity';
@@ -36,7 +37,7 @@ export default function VoucherCard({ voucher, onUse }) {
       caption={t('wallet.validUntil', { expiresAt })}
       value={formatEur(amountEur)}
     >
-      <Row isSpread>
+      <Row isSpread style={styles.actions}>
         <TextButton
           icon="shopping-outline"
           label={t('wallet.useVoucher')}
@@ -52,3 +53,11 @@ export default function VoucherCard({ voucher, onUse }) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+    marginBottom: -spacing.md,
+  },
+});

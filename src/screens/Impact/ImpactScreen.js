@@ -4,13 +4,13 @@ import { fetchImpact } from '../../api/rewards';
 import {
   Banner,
   Caption,
+  Headline,
   ListRow,
   ResourceView,
   Row,
   Screen,
   StatTile,
 } from '../../components';
-import Headline from '../../components/Headline';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import { useResource } from '../../stores/useResource';

@@ -1,0 +1,3 @@
+import ImpactScreen from './ImpactScreen';
+
+export default [{ name: 'Impact', component: ImpactScreen }];

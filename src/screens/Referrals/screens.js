@@ -1,0 +1,3 @@
+import ReferralsScreen from './ReferralsScreen';
+
+export default [{ name: 'Referrals', component: ReferralsScreen }];

@@ -1,2 +1,0 @@
-/** The area's stack screens, as { name, component, options? }. */
-export default [];
