@@ -3,14 +3,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
-  Caption,
   EmptyState,
   ResourceView,
   Screen,
   StaleNotice,
 } from '../../components';
 import { useChat, useChatRateLimit } from '../../stores/chat';
-import { useIsOnline } from '../../stores/connectivity';
 import { useQueueItems } from '../../stores/offlineQueue';
 import Composer from './Composer';
 import { listThreadRows } from './listThreadRows';
@@ -35,7 +33,6 @@ export default function ChatScreen() {
   const chat = useChat();
   const thread = chat.data ?? EMPTY_THREAD;
   const queueItems = useQueueItems('chatMessage');
-  const isOnline = useIsOnline();
   const isRateLimited = useChatRateLimit(({ idempotencyKey }) =>
     queueItems.some(item => item.idempotencyKey === idempotencyKey),
   );
@@ -54,8 +51,7 @@ export default function ChatScreen() {
       onRefresh={chat.refresh}
       footer={
         <>
-          <StaleNotice resource={chat} />
-          {!isOnline && <Caption align="center">{t('chat.offline')}</Caption>}
+          <StaleNotice resource={chat} offlineNote={t('chat.offline')} />
           {isRateLimited && (
             <Banner tone="warning" message={t('chat.rateLimited')} />
           )}

@@ -60,6 +60,7 @@ export default function Composer() {
       {photo && (
         <Row gap={spacing.md}>
           <Image
+            accessible
             accessibilityIgnoresInvertColors
             accessibilityLabel={t('chat.photo')}
             source={{ uri: photo.uri }}

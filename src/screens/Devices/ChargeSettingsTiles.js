@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Row, StatTile } from '../../components';
+import { StatTile, TileRow } from '../../components';
 import { useToday } from '../../stores/clock';
 import { describeDay } from './deviceDisplay';
 
@@ -7,7 +7,7 @@ export default function ChargeSettingsTiles({ plan, ...tileProps }) {
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <Row align="stretch">
+    <TileRow>
       <StatTile
         icon="clock-edit-outline"
         label={t('devices.car.readyBy')}
@@ -22,6 +22,6 @@ export default function ChargeSettingsTiles({ plan, ...tileProps }) {
         caption={t('devices.car.battery')}
         {...tileProps}
       />
-    </Row>
+    </TileRow>
   );
 }

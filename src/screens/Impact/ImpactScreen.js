@@ -7,9 +7,9 @@ import {
   Headline,
   ListRow,
   ResourceView,
-  Row,
   Screen,
   StatTile,
+  TileRow,
 } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
@@ -44,7 +44,7 @@ function ImpactTiles({ impact }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   return (
-    <Row align="stretch">
+    <TileRow>
       <StatTile
         icon="leaf"
         iconColor={colors.green}
@@ -60,7 +60,7 @@ function ImpactTiles({ impact }) {
         unit="kg"
         caption={t('impact.referralCount', { count: impact.referralCount })}
       />
-    </Row>
+    </TileRow>
   );
 }
 

@@ -1,6 +1,6 @@
 import { calculateMeanPriceCt, toBerlinDate } from '@arnika/domain';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Row, SectionCard, StatTile } from '../../components';
+import { EmptyState, SectionCard, StatTile, TileRow } from '../../components';
 import { colors } from '../../constants';
 import { useFormat } from '../../i18n/useFormat';
 import PriceChart from './PriceChart';
@@ -33,7 +33,7 @@ export default function PriceDay({ prices, day, date, hourStartMs }) {
         )}
       </SectionCard>
       {isPublished && (
-        <Row align="stretch">
+        <TileRow>
           <StatTile
             icon="arrow-collapse-down"
             iconColor={colors.green}
@@ -50,7 +50,7 @@ export default function PriceDay({ prices, day, date, hourStartMs }) {
             value={formatNumber(calculateMeanPriceCt(hourlyPrices), 1)}
             unit={t('prices.unit')}
           />
-        </Row>
+        </TileRow>
       )}
     </>
   );

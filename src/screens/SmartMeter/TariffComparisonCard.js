@@ -63,7 +63,7 @@ export default function TariffComparisonCard({ range, date }) {
           </View>
         );
       })}
-      <Caption>{t('live.comparison.note', comparison)}</Caption>
+      <Caption>{t('live.comparison.note')}</Caption>
     </SectionCard>
   );
 }
