@@ -28,7 +28,7 @@ function isTargetMet(plan, { previousCar, car, now }) {
   return hasDeparted || car.batteryPct >= targetPct - BATTERY_TOLERANCE_PCT;
 }
 
-/** Moves a past readyBy to its next day, unless the car is still charging. */
+/** Moves a past readyBy to its next day, unless a charge that began earlier is still running. */
 function repeatDaily(plan, observation) {
   const { car, now } = observation;
   const isStillCharging =

@@ -38,10 +38,13 @@ function replanCar(plan, device, { now, marketPrices, termsByContractId }) {
 async function replanBatch(db, deviceIds, now) {
   const devices = await lockCarsWithContracts(db, deviceIds);
   const devicesById = new Map(devices.map(device => [device.id, device]));
-  const horizon = addMilliseconds(now, MAX_READY_BY_LEAD_DAY_COUNT * DAY_MS);
+  const latestReadyBy = addMilliseconds(
+    now,
+    MAX_READY_BY_LEAD_DAY_COUNT * DAY_MS,
+  );
   const pricing = {
     now,
-    marketPrices: await listHourlyPrices(db, getHourStart(now), horizon),
+    marketPrices: await listHourlyPrices(db, getHourStart(now), latestReadyBy),
     termsByContractId: await getTermsByContractId(
       db,
       devices.map(device => device.contract),

@@ -90,7 +90,7 @@ test('refuses a state after 15 minutes', async () => {
   assert.deepEqual([status, body.field], [422, 'state']);
 });
 
-test("escapes the vendor's answer on the callback page", async () => {
+test('escapes the authorization response on the callback page', async () => {
   const { body } = await server.api.get(
     '/device-links/callback?state=1&code=%22%3E%3Cb%3E',
   );

@@ -49,7 +49,7 @@ test('keeps the last known state and its time while a device is offline', async 
   );
 });
 
-test("tells the customer's app about a changed state", async t => {
+test("notifies the customer's app of a changed state", async t => {
   const { customer, car } = await signUpWithDevices(server);
   const socket = await connectSocket(t, server.url, customer.token);
 

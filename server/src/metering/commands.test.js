@@ -12,7 +12,7 @@ const FILE_TEXT =
 
 const server = setUpTestServer();
 
-function importFor({ contract }, text = FILE_TEXT) {
+function importConsumption({ contract }, text = FILE_TEXT) {
   return importText(
     server,
     'consumption',
@@ -29,9 +29,9 @@ async function getJanuaryKwh(customer) {
 
 test('gives the same total when a file is imported twice', async () => {
   const customer = await server.signUp(DYNAMIC_ORDER);
-  await importFor(customer);
+  await importConsumption(customer);
 
-  const output = await importFor(customer);
+  const output = await importConsumption(customer);
 
   assert.match(output, /0 new, 0 corrected, 2 unchanged/);
   assert.equal(await getJanuaryKwh(customer), 1.75);
@@ -39,7 +39,7 @@ test('gives the same total when a file is imported twice', async () => {
 
 test('says how many intervals lie outside the supply period', async () => {
   assert.match(
-    await importFor(await server.signUp(DYNAMIC_ORDER)),
+    await importConsumption(await server.signUp(DYNAMIC_ORDER)),
     /outside the supply period: 1\./,
   );
 });
@@ -47,7 +47,10 @@ test('says how many intervals lie outside the supply period', async () => {
 test('says how many quarter hours a file leaves out', async () => {
   const text = 'start,kwh\n2024-01-01T10:00:00Z,1\n2024-01-01T11:00:00Z,1';
 
-  const output = await importFor(await server.signUp(DYNAMIC_ORDER), text);
+  const output = await importConsumption(
+    await server.signUp(DYNAMIC_ORDER),
+    text,
+  );
 
   assert.match(output, /missing within the file: 3\./);
 });
@@ -56,7 +59,7 @@ test('imports nothing from a file with one bad line', async () => {
   const customer = await server.signUp(DYNAMIC_ORDER);
 
   await assert.rejects(
-    importFor(customer, `${FILE_TEXT}2024-01-03T10:00:00Z,-1`),
+    importConsumption(customer, `${FILE_TEXT}2024-01-03T10:00:00Z,-1`),
     /Line 5: kwh "-1" is negative/,
   );
 
@@ -65,10 +68,15 @@ test('imports nothing from a file with one bad line', async () => {
 
 test('refuses an unknown meter', async () => {
   await assert.rejects(
-    importFor({ contract: { meterNumber: 'X1' } }),
+    importConsumption({ contract: { meterNumber: 'X1' } }),
     /Meter X1 is unknown/,
   );
 });
+
+async function countFindings({ contract }) {
+  const findings = await checkMeters(server.context);
+  return findings.filter(text => text.includes(contract.meterNumber)).length;
+}
 
 for (const [date, expectedCount] of [
   ['2024-01-04', 0],
@@ -76,16 +84,17 @@ for (const [date, expectedCount] of [
 ]) {
   test(`has ${expectedCount} findings on ${date} for a meter that is silent after 2 January`, async () => {
     const customer = await server.signUp(DYNAMIC_ORDER);
-    await importFor(customer);
+    await importConsumption(customer);
     await server.setClock(`${date}T10:00:00Z`);
 
-    const findings = await checkMeters(server.context);
-
-    assert.equal(
-      findings.filter(finding =>
-        finding.includes(customer.contract.meterNumber),
-      ).length,
-      expectedCount,
-    );
+    assert.equal(await countFindings(customer), expectedCount);
   });
 }
+
+test('reports a silent meter that has a value with a future date', async () => {
+  const customer = await server.signUp(DYNAMIC_ORDER);
+  await importConsumption(customer, 'start,kwh\n2042-01-02T10:00:00Z,1');
+  await server.setClock('2024-01-05T10:00:00Z');
+
+  assert.equal(await countFindings(customer), 1);
+});

@@ -59,7 +59,7 @@ for (const [order, rows] of Object.entries({
   ascending: REPEATED_HOUR_ROWS,
   descending: REPEATED_HOUR_ROWS.toReversed(),
 })) {
-  test(`tells the repeated hour apart in ${order} local times`, () => {
+  test(`resolves the repeated hour in ${order} local times`, () => {
     assert.deepEqual(parseRows(...rows), [
       { start: new Date('2024-10-26T23:45Z'), valuesWh: [1000, 2000] },
       { start: new Date('2024-10-27T01:00Z'), valuesWh: [3000] },

@@ -30,13 +30,14 @@ async function checkPublishedPrices(db, now) {
     );
 }
 
-async function checkUnpricedConsumption(db) {
+async function checkUnpricedConsumption(db, now) {
   const { dayCount, firstDate, lastDate } = await queryRow(
     db,
     `select count(distinct date) as day_count, min(date) as first_date, max(date) as last_date
      from consumption_days
      join contracts on contracts.id = contract_id
-     where cost_micro_ct is null and date >= coalesce(settled_until, start_date)`,
+     where cost_micro_ct is null and date between coalesce(settled_until, start_date) and $1`,
+    [toBerlinDate(now)],
   );
   return dayCount === 0
     ? []
@@ -48,6 +49,6 @@ async function checkUnpricedConsumption(db) {
 export default async function checkPrices({ pool, clock }) {
   return [
     ...(await checkPublishedPrices(pool, clock.now())),
-    ...(await checkUnpricedConsumption(pool)),
+    ...(await checkUnpricedConsumption(pool, clock.now())),
   ];
 }

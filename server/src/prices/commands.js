@@ -8,7 +8,8 @@ function describeHours(hourlyPrices) {
   const negativeCount = prices.filter(price => price < 0).length;
   const firstStart = hourlyPrices[0].start.toISOString();
   const lastStart = hourlyPrices.at(-1).start.toISOString();
-  return `${prices.length} hours from ${firstStart} to ${lastStart}, mean ${meanEurMwh.toFixed(2)} €/MWh, ${negativeCount} negative`;
+  const unit = prices.length === 1 ? 'hour' : 'hours';
+  return `${prices.length} ${unit} from ${firstStart} to ${lastStart}, mean ${meanEurMwh.toFixed(2)} €/MWh, ${negativeCount} negative`;
 }
 
 async function importPrices(context, path) {

@@ -95,7 +95,7 @@ test('names a file that does not exist', async () => {
   );
 });
 
-test('tells connected apps about an import', async t => {
+test('notifies connected apps of an import', async t => {
   const { token } = await server.signUp(DYNAMIC_ORDER);
   const socket = await connectSocket(t, server.url, token);
 
@@ -130,12 +130,15 @@ for (const [time, expectedFindings] of [
   });
 }
 
-test('reports consumption that has no price', async () => {
-  await importPrices(server, TODAY_START, new Array(24).fill(50));
-  await postIntervals(server, await server.signUp(DYNAMIC_ORDER), {
-    start: '2024-01-05T10:00:00Z',
-    valuesWh: [1],
-  });
+test('reports past consumption that has no price', async () => {
+  await importPrices(server, '2024-01-05T23:00:00Z', new Array(24).fill(50));
+  await postIntervals(
+    server,
+    await server.signUp(DYNAMIC_ORDER),
+    { start: '2024-01-05T10:00:00Z', valuesWh: [1] },
+    { start: '2042-01-05T10:00:00Z', valuesWh: [1] },
+  );
+  server.context.clock.set('2024-01-06T09:00:00Z');
 
   assert.deepEqual(await checkPrices(server.context), [
     'Prices missing for delivered consumption from 2024-01-05 to 2024-01-05 (days: 1)',

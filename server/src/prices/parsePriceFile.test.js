@@ -87,7 +87,7 @@ test('refuses an hour that lacks a quarter', () => {
   );
 });
 
-test('refuses quarter hours that break off after the full hour', () => {
+test('refuses quarter hours that end after the full hour', () => {
   assert.throws(
     () => parsePrices(HEADER, ...QUARTER_HOURS, '2025-11-01T01:00Z,5,'),
     /Line 6: .* has 1 of 4 quarter hours/,
@@ -190,7 +190,7 @@ for (const [name, series, expectedMessage] of [
   });
 }
 
-test("refuses ENTSO-E's answer that it has no data", () => {
+test("refuses ENTSO-E's response that it has no data", () => {
   assert.throws(
     () => parsePrices('<Acknowledgement_MarketDocument/>'),
     /not an ENTSO-E Publication_MarketDocument/,
