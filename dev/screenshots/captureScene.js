@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { openScreen } from '../../test/browser/helpers/previewBrowser.js';
 import { waitUntil } from '../../test/helpers/waitUntil.js';
@@ -104,12 +105,14 @@ export async function captureScene(
     }
     const imagePath = await saveImage(`${basePath}.png`);
     const overflow = await page.evaluate(measureScrollOverflow);
+    const fullImagePath = `${basePath}-full.png`;
     if (overflow === 0) {
+      await rm(fullImagePath, { force: true });
       return imagePath;
     }
     const fullHeight = Math.min(height + overflow, MAX_FULL_HEIGHT);
     await page.setViewportSize({ width, height: fullHeight });
-    return await saveImage(`${basePath}-full.png`);
+    return await saveImage(fullImagePath);
   } catch (error) {
     await page.screenshot({ path: `${basePath}-failed.png` });
     throw error;

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   inGroup: { borderRadius: 0, borderWidth: 0 },
   content: { flex: 1 },
   // Below this width the detail wraps under the text instead of squeezing it.
-  text: { flexBasis: 128, flexGrow: 1, flexShrink: 1 },
+  text: { flexBasis: 120, flexGrow: 1, flexShrink: 1 },
   detail: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
   detailBelow: { alignItems: 'flex-start', width: '100%' },
 });
