@@ -4,6 +4,7 @@ import AppText from './AppText';
 import Caption from './Caption';
 import Card from './Card';
 import Icon from './Icon';
+import { useHasLargeText } from './useHasLargeText';
 
 /**
  * One choice among a few; the selected one is tinted and ticked. For a price as
@@ -18,6 +19,7 @@ export default function OptionCard({
   style,
   ...cardProps
 }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       accessibilityRole="radio"
@@ -25,7 +27,9 @@ export default function OptionCard({
       style={[styles.card, isSelected && styles.selected, style]}
       {...cardProps}
     >
-      {icon && <Icon name={icon} size={24} color={colors.goldDark} />}
+      {icon && !hasLargeText && (
+        <Icon name={icon} size={24} color={colors.goldDark} />
+      )}
       <View style={styles.text}>
         <AppText variant={titleVariant} isBold>
           {title}

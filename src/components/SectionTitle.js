@@ -7,7 +7,7 @@ import TextButton from './TextButton';
 /** The heading above a group of rows. action is { label, onPress }. */
 export default function SectionTitle({ title, action }) {
   return (
-    <Row style={action ? styles.withAction : styles.withoutAction}>
+    <Row isSpread style={action ? styles.withAction : styles.withoutAction}>
       <AppText accessibilityRole="header" isBold style={styles.title}>
         {title}
       </AppText>
@@ -19,5 +19,5 @@ export default function SectionTitle({ title, action }) {
 const styles = StyleSheet.create({
   withAction: { marginBottom: -spacing.sm, marginTop: -spacing.xs },
   withoutAction: { marginTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });

@@ -31,6 +31,6 @@ export default function StatTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.xs },
+  tile: { gap: spacing.xs, paddingRight: spacing.sm },
   label: { flex: 1 },
 });

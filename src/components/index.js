@@ -50,7 +50,7 @@ export { default as StepTimeline } from './StepTimeline';
 export { default as SwitchRow } from './SwitchRow';
 export { default as TextButton } from './TextButton';
 export { default as TextField } from './TextField';
-export { default as TileRow } from './TileRow';
+export { default as TileRow, useTileStyle } from './TileRow';
 export { default as TimeField } from './TimeField';
 export { useHasLargeText } from './useHasLargeText';
 export { default as WebPage } from './WebPage';

@@ -4,14 +4,14 @@ import {
   validateCardNumber,
 } from '@arnika/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { FormTextField, Row } from '../../components';
+import { FormTextField, TileRow, useTileStyle } from '../../components';
 import { getToday } from '../../stores/clock';
 import FormattedField from './FormattedField';
 import { formatExpiryInput, formatInGroupsOfFour } from './paymentForm';
 
 export default function CardFields({ form }) {
   const { t } = useTranslation();
+  const columnStyle = useTileStyle();
   return (
     <>
       <FormattedField
@@ -24,7 +24,7 @@ export default function CardFields({ form }) {
         autoComplete="cc-number"
         keyboardType="number-pad"
       />
-      <Row align="flex-start">
+      <TileRow>
         <FormattedField
           form={form}
           name="expiry"
@@ -35,7 +35,7 @@ export default function CardFields({ form }) {
           formatText={formatExpiryInput}
           autoComplete="cc-exp"
           keyboardType="number-pad"
-          style={styles.column}
+          style={columnStyle}
         />
         <FormTextField
           form={form}
@@ -45,13 +45,9 @@ export default function CardFields({ form }) {
           autoComplete="cc-csc"
           keyboardType="number-pad"
           maxLength={4}
-          style={styles.column}
+          style={columnStyle}
         />
-      </Row>
+      </TileRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1 },
-});
