@@ -15,8 +15,11 @@ export const dateSchema = z.iso
   .regex(SUPPORTED_YEARS, 'DATE_INVALID');
 
 /** Reads an ISO 8601 timestamp of a request as a Date. Responses use z.date(). */
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'DATE_INVALID' })
+export const instantSchema = z
+  .string('DATE_INVALID')
+  // ISO 8601 allows leaving out the seconds, which zod requires.
+  .overwrite(text => text.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({ offset: true, error: 'DATE_INVALID' }))
   .regex(SUPPORTED_YEARS, 'DATE_INVALID')
   .transform(text => new Date(text));
 
