@@ -13,6 +13,12 @@ const TRANSFORMED_PACKAGES = [
   '@notifee',
 ];
 
+// These hold no acceptance check and nothing that differs by platform.
+const IOS_ONLY_PATTERNS = [
+  '<rootDir>/src/(i18n|navigation|stores)/',
+  '<rootDir>/test/app/(homeAndUsage|invoices|logIn|profile|rendering|session)\\.test',
+];
+
 // Checkouts that run at the same time must not share a cache.
 const checkoutId = createHash('sha256').update(__dirname).digest('hex');
 const cacheDirectory = path.join(tmpdir(), `jest-${checkoutId.slice(0, 12)}`);
@@ -30,6 +36,7 @@ function createProject(platform) {
       '<rootDir>/src/**/*.test.js',
       '<rootDir>/test/app/**/*.test.js',
     ],
+    testPathIgnorePatterns: platform === 'ios' ? [] : IOS_ONLY_PATTERNS,
     transformIgnorePatterns: [
       `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     ],

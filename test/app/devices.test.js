@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import * as configApi from '../../src/api/config';
 import {
   EVENING,
@@ -91,6 +92,19 @@ test('restores the shown value and says why when a unit refuses', async () => {
 
   expect(await screen.findByText(/refused this change/)).toBeOnTheScreen();
   expect(screen.getByText('20 °C')).toBeVisible();
+});
+
+test('asks before going back with a temperature that is not applied', async () => {
+  const { customer } = await signUpWithDevices(server);
+  const app = await openDevice(customer, /Voltara Therm/);
+  await pressButton('Increase Target temperature');
+
+  await (Platform.OS === 'android'
+    ? app.pressAndroidBack()
+    : pressButton('Back'));
+
+  expect(await screen.findByTestId('dialog')).toHaveTextContent(/Discard/);
+  expect(app.getScreenName()).toBe('Hvac');
 });
 
 test("copies a day's entries to another day", async () => {

@@ -30,6 +30,9 @@ jest
 // that is a third of the rendering time.
 Error.stackTraceLimit = 10;
 
+// The preset's jest.fn would record each of the scheduler's millions of calls.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Responses from a real server arrive at any time, so act() cannot wrap them.
