@@ -13,18 +13,18 @@ export function getLastDate(endsAt) {
 
 /** The pill's `label` and `tone`, and a `note`, for the running caps of GET /price-cap. */
 export function describePriceCaps(t, [cap, nextCap], now) {
+  if (cap.endsAt && !nextCap) {
+    const note = t('priceCap.note.ending', {
+      lastDate: getLastDate(cap.endsAt),
+    });
+    return { label: t('priceCap.status.ending'), tone: 'warning', note };
+  }
   if (new Date(cap.startsAt) > now) {
     return {
       label: t('priceCap.status.booked'),
       tone: 'info',
       note: t('priceCap.note.booked', cap),
     };
-  }
-  if (cap.endsAt && !nextCap) {
-    const note = t('priceCap.note.ending', {
-      lastDate: getLastDate(cap.endsAt),
-    });
-    return { label: t('priceCap.status.ending'), tone: 'warning', note };
   }
   return {
     label: t('priceCap.status.active'),
