@@ -159,6 +159,16 @@ test('returns from "Charge now" to the cheapest hours', async () => {
   expect(await screen.findByText('02:00–03:00')).toBeVisible();
 });
 
+test('promises no charge on Home while the vendor link is revoked', async () => {
+  const { customer, car } = await setUpChargePlan(server);
+  await car.simulateChange({ isRevoked: true });
+
+  await renderApp(server, { customer });
+
+  expect(await screen.findByText(/^Reconnect Voltara Tourer/)).toBeVisible();
+  expect(screen.queryByText(/^Will charge/)).toBeNull();
+});
+
 test('offers to connect again after the last device is removed', async () => {
   const { customer } = await setUpChargePlan(server);
   await openDevice(customer, /Voltara Tourer/);

@@ -1,7 +1,7 @@
 import { canUseDevices } from '@arnika/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components';
+import { Banner, ListRow } from '../../components';
 import { useFormat } from '../../i18n/useFormat';
 import { useHome } from '../../stores/useHome';
 import ChargeFailureBanner from './ChargeFailureBanner';
@@ -14,9 +14,19 @@ function CarSummary({ car }) {
   const navigation = useNavigation();
   const { status, targetPct, readyTime, costEur } = car.plan;
   const openCar = () => navigation.navigate('Car', { deviceId: car.id });
+  const action = { label: t('devices.summary.openCar'), onPress: openCar };
 
+  if (car.needsReconnect) {
+    return (
+      <Banner
+        tone="warning"
+        icon="link-variant-off"
+        message={t('devices.summary.disconnected', { name: car.name })}
+        action={action}
+      />
+    );
+  }
   if (status === 'failed') {
-    const action = { label: t('devices.summary.openCar'), onPress: openCar };
     return <ChargeFailureBanner car={car} action={action} />;
   }
   return (
