@@ -1,4 +1,5 @@
 import { revokeToken, verifyLoginCode } from '../api/auth';
+import { setDraftBody } from './chatDraft';
 import { compareAccountLanguage } from './language';
 import { assignQueueToCustomer } from './queueItems';
 import { beginSession, endSession, getToken, useSession } from './session';
@@ -25,6 +26,7 @@ export async function logIn({ email, code }) {
 export function logOut() {
   useSession.setState({ unrevokedToken: getToken() });
   endSession();
+  setDraftBody('');
   revokeLoggedOutToken();
 }
 

@@ -1,7 +1,7 @@
 import { createPersistedStore } from './createPersistedStore';
 import { useSession } from './session';
 
-// Like the offline queue, the draft outlives a session, for its own customer only.
+// The draft outlives an expired session, for its own customer only.
 export const useChatDraft = createPersistedStore({
   storageKey: 'chatDraft',
   version: 1,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { setDraftBody } from '../../src/stores/chatDraft';
 import { getToday } from '../../src/stores/clock';
 import { enqueueItem } from '../../src/stores/offlineQueue';
 import { PHOTO_BASE64 } from '../helpers/createFakePlatform';
@@ -112,6 +113,7 @@ test('revokes the token of an offline log-out when the connection returns', asyn
 
 test("leaves none of the customer's data in storage after log-out", async () => {
   await renderHome();
+  setDraftBody('This is Mara');
 
   await logOutInProfile();
 
