@@ -5,14 +5,6 @@ import { useIsOnline } from '../../stores/connectivity';
 import PartnerCard from './PartnerCard';
 import SolarLeadSheet from './SolarLeadSheet';
 
-const POSTCODE_LENGTH = 5;
-
-function formatRegions(regions) {
-  return regions
-    .map(prefix => (prefix.length < POSTCODE_LENGTH ? `${prefix}…` : prefix))
-    .join(', ');
-}
-
 export default function SolarPartnerCard({ partner }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -27,7 +19,10 @@ export default function SolarPartnerCard({ partner }) {
       caption={
         regions.includes('')
           ? t('solar.nationwide')
-          : t('solar.regions', { regions: formatRegions(regions) })
+          : t('solar.regions', {
+              regions: regions.join(', '),
+              count: regions.length,
+            })
       }
       description={partner.description}
     >
