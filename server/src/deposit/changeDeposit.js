@@ -11,7 +11,7 @@ import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { ConflictError, throwIfInvalid } from '../errors.js';
 import { findDefaultPaymentMethod } from '../payments/paymentMethods.js';
 import { enforceRateLimit } from '../security/rateLimits.js';
-import { loadUsageModel } from '../usage/loadUsageModel.js';
+import { loadReportModel } from '../usage/loadUsageModel.js';
 import { saveDeposit } from './queries.js';
 
 const MAX_DAILY_CHANGE_COUNT = 50;
@@ -39,7 +39,7 @@ export async function changeDeposit(context, { customerId, amountEur }) {
   const now = context.clock.now();
   return runTransaction(context.pool, async db => {
     const contract = await lockCurrentContract(db, customerId, now);
-    const { today, projection } = await loadUsageModel(db, contract, now);
+    const { today, projection } = await loadReportModel(db, contract, now);
     const effectiveFrom = getNextDebitDate(contract, today);
     if (!effectiveFrom) {
       throw new ConflictError({ code: 'NO_DEPOSIT_LEFT' });

@@ -22,7 +22,7 @@ import {
 } from '@arnika/domain';
 import { getReadingContract } from '../contracts/readingContract.js';
 import { listCustomerPrices } from '../prices/customerPrices.js';
-import { loadUsageModel } from '../usage/loadUsageModel.js';
+import { loadReportModel } from '../usage/loadUsageModel.js';
 import { getIntervalTotals } from '../usage/queries.js';
 import { findContractWithHistory } from './queries.js';
 
@@ -70,7 +70,7 @@ async function describeReadings(db, currentModel) {
   const model =
     readingContract === contract
       ? currentModel
-      : await loadUsageModel(db, readingContract, now);
+      : await loadReportModel(db, readingContract, now);
   return {
     readingContract,
     lastReading: model.readings.at(-1) ?? null,
@@ -93,7 +93,7 @@ export async function getHome({ pool, clock }, customer) {
       : NO_INTERVALS;
   const [model, currentPriceCt, monthTotals, yearTotals, supplyTotals] =
     await Promise.all([
-      loadUsageModel(pool, contract, now),
+      loadReportModel(pool, contract, now),
       loadCurrentPriceCt(pool, contract, now),
       loadIntervalTotals(month),
       loadIntervalTotals(getBillingYear(contract, today)),

@@ -1,12 +1,13 @@
 import { executeStatement, queryRow, queryRows } from '../database/query.js';
 import { PAGE_QUERY_LIMIT } from '../http/paging.js';
 
+const AGGREGATE_READINGS_SQL = `coalesce(json_agg(json_build_object(
+  'readAt', read_at, 'valueKwh', value_kwh, 'meterIndex', meter_index, 'origin', origin
+) order by read_at, meter_index), '[]')`;
+
 /** For a query with a `contracts` row: its readings, in the domain's order, as JSON. */
 export const READINGS_JSON_SQL = `(
-  select coalesce(json_agg(json_build_object(
-    'readAt', read_at, 'valueKwh', value_kwh, 'meterIndex', meter_index, 'origin', origin
-  ) order by read_at, meter_index), '[]')
-  from meter_readings
+  select ${AGGREGATE_READINGS_SQL} from meter_readings
   where contract_id = contracts.id and removed_at is null
 )`;
 
@@ -15,6 +16,26 @@ export async function listReadings(db, contractId) {
   const { readings } = await queryRow(
     db,
     `select ${READINGS_JSON_SQL} as readings from contracts where id = $1`,
+    [contractId],
+  );
+  return readings;
+}
+
+/** Like listReadings, but of those since the first delivered interval only the first and the last. */
+export async function listOuterReadings(db, contractId) {
+  const { readings } = await queryRow(
+    db,
+    `with readings as not materialized (
+       select * from meter_readings where contract_id = $1 and removed_at is null
+     )
+     select ${AGGREGATE_READINGS_SQL} as readings from (
+       select * from readings where read_at <= (
+         select coalesce(min(read_at), 'infinity') from readings
+         where read_at >= (select min(date) from consumption_days where contract_id = $1)
+       )
+       union
+       select * from readings where read_at = (select max(read_at) from readings)
+     ) as outer_readings`,
     [contractId],
   );
   return readings;

@@ -6,7 +6,7 @@ import {
 import { listPricedDays } from '../consumption/queries.js';
 import { requireCurrentContract } from '../contracts/currentContract.js';
 import { listDeposits } from '../deposit/queries.js';
-import { loadUsageModel } from './loadUsageModel.js';
+import { loadReportModel } from './loadUsageModel.js';
 import { listIntervalTotals } from './queries.js';
 
 export async function getUsage(
@@ -20,7 +20,7 @@ export async function getUsage(
   const unit = range === 'year' ? 'month' : 'day';
   const [model, deposits, intervalTotalsByDate, [consumptionDay]] =
     await Promise.all([
-      loadUsageModel(pool, contract, now),
+      loadReportModel(pool, contract, now),
       listDeposits(pool, contract.id),
       isSmartMeter
         ? listIntervalTotals(pool, contract.id, period, unit, toBerlinDate(now))

@@ -4,7 +4,7 @@ import {
   PROJECTION_DAY_COUNT,
   toBerlinDate,
 } from '@arnika/domain';
-import { listReadings } from '../readings/queries.js';
+import { listOuterReadings, listReadings } from '../readings/queries.js';
 import { getIntervalSummary } from './queries.js';
 
 /** The domain's UsageModel of a contract. Uses `contract.readings` if the caller has loaded them. */
@@ -24,4 +24,19 @@ export async function loadUsageModel(db, contract, now) {
     lastIntervalDate,
     recentIntervals,
   });
+}
+
+/**
+ * A UsageModel for reports, without the daily readings of a smart meter whose
+ * intervals cover those days. It lacks the registers that a settlement needs.
+ */
+export async function loadReportModel(db, contract, now) {
+  if (contract.meterType === 'smart') {
+    const readings = await listOuterReadings(db, contract.id);
+    const model = await loadUsageModel(db, { ...contract, readings }, now);
+    if (model.projection.basis === 'intervals') {
+      return model;
+    }
+  }
+  return loadUsageModel(db, contract, now);
 }
