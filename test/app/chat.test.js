@@ -4,6 +4,9 @@ import { connectAgent, connectCustomer } from '../helpers/chatClients';
 import { listMessageBodies } from '../helpers/chatFlows';
 import { fillField, pressButton, renderApp, setUpServer } from './helpers';
 
+// Longer than the socket's maximum reconnection delay of 30 s.
+const RECONNECT_TIMEOUT_MS = 40_000;
+
 const server = setUpServer({ now: '2023-12-01T09:00:00Z' });
 
 // The part of node:test's context that the socket helpers use.
@@ -40,7 +43,9 @@ async function queueTwoMessagesOffline(app) {
 }
 
 async function expectTwoMessagesOnce(customer) {
-  await waitFor(() => expect(screen.queryAllByText(/Sent$/)).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByText(/Sent$/)).toHaveLength(2), {
+    timeout: RECONNECT_TIMEOUT_MS,
+  });
   expect(screen.getAllByText(/^Text \d$/)).toHaveLength(2);
   expect(await listMessageBodies(customer)).toEqual(['Text 1', 'Text 2']);
 }
