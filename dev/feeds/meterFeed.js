@@ -16,7 +16,7 @@ import { getNoise, getPeakShare, getWinterShare, isWeekend } from './curves.js';
 const FIRST_REGISTER_WH = 4_200_000;
 
 /** A day's Wh per quarter hour, for a household that charges a car on some nights. */
-export function createFakeConsumption({ meterNumber, yearlyKwh }, date) {
+function createFakeConsumption({ meterNumber, yearlyKwh }, date) {
   const meanWh =
     (toWh(yearlyKwh) / INTERVALS_PER_YEAR) * (0.8 + 0.4 * getWinterShare(date));
   const isChargingNight = getNoise(`car ${meterNumber} ${date}`) < 0.4;

@@ -4,7 +4,7 @@ import { createPersistedStore } from './createPersistedStore';
 import { invalidateResources } from './resourceCache';
 import { getToken } from './session';
 
-export const useLanguageSetting = createPersistedStore({
+const useLanguageSetting = createPersistedStore({
   storageKey: 'language',
   version: 1,
   initialState: {

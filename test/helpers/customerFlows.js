@@ -3,7 +3,7 @@ import { createApiClient, requireSuccess } from './apiClient.js';
 
 /** The default time of a test server, and the default start of supply. */
 export const SIGN_UP_TIME = '2023-12-01T09:00:00Z';
-export const START_DATE = '2024-01-01';
+const START_DATE = '2024-01-01';
 
 export const SEPA_DETAILS = {
   type: 'sepa',

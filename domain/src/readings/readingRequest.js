@@ -18,7 +18,7 @@ export function hasOpeningReading(contract, readings) {
 }
 
 /** Whether a smart meter delivers, given the date of its latest interval or null. */
-export function areIntervalsArriving(lastIntervalDate, today) {
+function areIntervalsArriving(lastIntervalDate, today) {
   return (
     lastIntervalDate !== null &&
     countDays(lastIntervalDate, today) <= MAX_INTERVAL_DELAY_DAY_COUNT

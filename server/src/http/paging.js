@@ -1,4 +1,4 @@
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 /** The limit of a page's query: the extra row shows that a next page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;

@@ -1,7 +1,7 @@
 <h2>Anbieter</h2>
 <p>Arnika Energie GmbH<br />Musterstraße 12<br />10115 Berlin</p>
 <p>
-  Geschäftsführung: Erika Mustermann<br />Amtsgericht Charlottenburg, HRB 000000
+  Geschäftsführung: Erika Mustermann<br />Amtsgericht Charlottenburg, HRB 00000
   B<br />USt-IdNr.: DE123456789
 </p>
 <h2>Kontakt</h2>
