@@ -51,6 +51,10 @@ export async function attachSocketServer(app, context) {
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
   });
+  // Each socket would otherwise keep its HTTP upgrade request in memory.
+  io.engine.on('connection', connection => {
+    connection.request = null;
+  });
   io.use((socket, next) => authenticateSocket(context, socket, next));
   io.on('connection', joinRooms);
   io.on('connection', socket => disconnectIfRevoked(context, socket));
