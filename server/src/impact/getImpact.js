@@ -4,7 +4,7 @@ import {
   getSupplyPeriod,
 } from '@arnika/domain';
 import { findCurrentContract } from '../contracts/queries.js';
-import { loadUsageModel } from '../usage/loadUsageModel.js';
+import { loadReportModel } from '../usage/loadUsageModel.js';
 import { listIntervalTotals } from '../usage/queries.js';
 import { getReferralTotals } from './queries.js';
 
@@ -21,7 +21,7 @@ async function loadOwnReport(db, customerId, now) {
     return REPORT_WITHOUT_CONTRACT;
   }
   const [model, monthlyTotals] = await Promise.all([
-    loadUsageModel(db, contract, now),
+    loadReportModel(db, contract, now),
     contract.meterType === 'smart'
       ? listIntervalTotals(db, contract.id, getSupplyPeriod(contract), 'month')
       : [],
