@@ -116,6 +116,21 @@ function describeSettlement(input, energy, cost) {
   };
 }
 
+// An exchange can make a contract's meter smart, after a first one that was read.
+function isOpeningReadingMissing({ contract, readings, readingPeriod }) {
+  const wasExchanged = readings.some(
+    ({ origin }) => origin === 'meter_exchange',
+  );
+  const needsOpeningReading =
+    contract.meterType === 'standard' ||
+    (wasExchanged && readingPeriod.end > contract.startDate);
+  return (
+    needsOpeningReading &&
+    contract.settledUntil === null &&
+    !hasOpeningReading(contract, readings)
+  );
+}
+
 function postponeSettlement(cause, causeDate) {
   return { postponement: { cause, causeDate } };
 }
@@ -139,10 +154,8 @@ function postponeSettlement(cause, causeDate) {
  */
 export function calculateSettlement(input) {
   const { model, period, consumptionDays, rates } = input;
-  const { contract, readings, today } = model;
-  const needsOpeningReading =
-    contract.meterType === 'standard' && contract.settledUntil === null;
-  if (needsOpeningReading && !hasOpeningReading(contract, readings)) {
+  const { contract, today } = model;
+  if (isOpeningReadingMissing(model)) {
     return postponeSettlement('opening_reading_missing', contract.startDate);
   }
   const energy = measureSettlementEnergy(model, period, consumptionDays);

@@ -132,6 +132,21 @@ test('blocks a first settlement without a reading within 14 days of the start', 
   assert.equal(postponement.cause, 'opening_reading_missing');
 });
 
+test('blocks the first settlement of an exchanged meter without an opening reading', () => {
+  const exchange = { readAt: '2025-06-01', origin: 'meter_exchange' };
+
+  const { postponement } = settleContract({
+    today: '2026-02-01',
+    contract: { meterType: 'smart' },
+    readings: [
+      { ...exchange, valueKwh: 12_100, meterIndex: 0 },
+      { ...exchange, valueKwh: 0, meterIndex: 1 },
+    ],
+  });
+
+  assert.equal(postponement.cause, 'opening_reading_missing');
+});
+
 test('blocks a settlement whose period begins before the first levies', () => {
   const { postponement } = settleContract({
     today: '2026-01-01',
