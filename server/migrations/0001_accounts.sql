@@ -1,5 +1,12 @@
 -- Up Migration
 
+create extension if not exists unaccent;
+
+-- A generated column needs an immutable function, which unaccent is not declared to be.
+create function normalize_search_text(input text) returns text
+  language sql immutable strict parallel safe
+  return lower(unaccent('unaccent', input));
+
 -- A deleted account keeps its row, because its invoices must be retained.
 create table customers (
   id uuid primary key default gen_random_uuid(),
@@ -9,6 +16,11 @@ create table customers (
   referral_code text not null unique check (length(referral_code) = 8),
   created_at timestamptz not null,
   deleted_at timestamptz,
+  -- What the console's search matches. The name is there twice, so that
+  -- "Lindner, Mara" finds Mara Lindner.
+  search_text text generated always as (
+    normalize_search_text(coalesce(' ' || name || ' ' || name, '') || ' ' || email)
+  ) stored,
   check ((email is null) = (deleted_at is not null))
 );
 

@@ -53,6 +53,8 @@ create table contracts (
   settled_until date,
   settled_at timestamptz,
   settled_register_wh bigint,
+  -- The 1st of the latest month whose deposit has been invoiced.
+  last_debit_date date,
   unique (customer_id, idempotency_key),
   check (tariff = 'fixed' or (meter_type = 'smart' and dynamic_component_ct is not null)),
   check ((end_date is null) = (status in ('pending_switch', 'active')))

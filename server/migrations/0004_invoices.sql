@@ -1,8 +1,5 @@
 -- Up Migration
 
--- The 1st of the latest month whose deposit has been invoiced.
-alter table contracts add column last_debit_date date;
-
 -- Unlike a sequence, this counter rolls back with its transaction, so invoice
 -- numbers have no gaps. Its row stays locked until that transaction ends.
 create table invoice_counter (last_number bigint not null);

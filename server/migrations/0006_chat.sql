@@ -1,12 +1,6 @@
 -- Up Migration
 
 create extension if not exists pg_trgm;
-create extension if not exists unaccent;
-
--- A generated column needs an immutable function, which unaccent is not declared to be.
-create function normalize_search_text(input text) returns text
-  language sql immutable strict parallel safe
-  return lower(unaccent('unaccent', input));
 
 -- One row per customer who has written.
 create table conversations (
@@ -51,12 +45,6 @@ create table chat_messages (
 );
 create index on chat_messages (customer_id, sender) where read_at is null;
 create index on chat_messages (photo_id) where photo_id is not null;
-
--- What the console's search matches. The name is there twice, so that
--- "Lindner, Mara" finds Mara Lindner.
-alter table customers add column search_text text generated always as (
-  normalize_search_text(coalesce(' ' || name || ' ' || name, '') || ' ' || email)
-) stored;
 
 -- With fastupdate each search would also scan a list of pending entries.
 create index on customers using gin (search_text gin_trgm_ops) with (fastupdate = off);
