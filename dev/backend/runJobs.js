@@ -22,7 +22,7 @@ function countUnfinishedJobs(db, jobs) {
   );
 }
 
-/** Works off the queue, and waits for the jobs that a worker has taken. */
+/** Runs the queued jobs, and waits for the jobs that a worker has taken. */
 export async function runQueuedJobs(context, jobs) {
   for (;;) {
     const { runningCount, waitingCount } = await countUnfinishedJobs(

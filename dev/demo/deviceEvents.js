@@ -22,8 +22,8 @@ const DEVICE_NAMES = ['Family car', 'Heat pump', 'Bedroom'];
 const READY_TIME = '07:00';
 const TARGET_PCT = 80;
 
-// The battery level at which the car came home, by days before today.
-const ARRIVALS = [
+// The battery level at each plug-in, by days before today.
+const PAST_PLUG_INS = [
   { daysAgo: 5, batteryPct: 34 },
   { daysAgo: 4, batteryPct: 58 },
   { daysAgo: 3, batteryPct: 22 },
@@ -43,7 +43,7 @@ const SCHEDULE_ENTRIES = [0, 1, 2, 3, 4, 5, 6].flatMap(weekday => {
   }));
 });
 
-const getKey = ({ id, customerId }) => ({ customerId, deviceId: id });
+const getDeviceKey = ({ id, customerId }) => ({ customerId, deviceId: id });
 
 async function connectDevices(context, { id: customerId, language }) {
   const [provider] = context.deviceProviders;
@@ -60,17 +60,17 @@ async function connectDevices(context, { id: customerId, language }) {
 
   const devices = await listCustomerDevices(context.pool, customerId);
   for (const [index, device] of devices.entries()) {
-    await renameDevice(context, getKey(device), DEVICE_NAMES[index]);
+    await renameDevice(context, getDeviceKey(device), DEVICE_NAMES[index]);
   }
   const heatPump = devices.find(device => device.kind === 'hvac');
-  await saveSchedule(context, getKey(heatPump), SCHEDULE_ENTRIES);
+  await saveSchedule(context, getDeviceKey(heatPump), SCHEDULE_ENTRIES);
 }
 
 async function planNextMorning(context, car, batteryPct) {
   const [{ deviceStore }] = context.deviceProviders;
   await deviceStore.updateDevice(car.externalId, { batteryPct });
   const earliestReadyBy = addMilliseconds(context.clock.now(), 4 * HOUR_MS);
-  return saveChargeSettings(context, getKey(car), {
+  return saveChargeSettings(context, getDeviceKey(car), {
     readyBy: getNextReadyBy(READY_TIME, earliestReadyBy),
     targetPct: TARGET_PCT,
   });
@@ -81,7 +81,7 @@ async function replayPastCharges(context, customer, today) {
   const { pool, clock } = context;
   const eventTime = clock.now();
   const [car] = await listCustomerDevices(pool, customer.id);
-  for (const { daysAgo, batteryPct } of ARRIVALS) {
+  for (const { daysAgo, batteryPct } of PAST_PLUG_INS) {
     await clock.set(toBerlinInstant(addDays(today, -daysAgo), '18:00'));
     const { slotDetails, readyBy } = await planNextMorning(
       context,
@@ -91,7 +91,7 @@ async function replayPastCharges(context, customer, today) {
     const boundaries = slotDetails.flatMap(({ start, end }) => [start, end]);
     for (const instant of [...boundaries, readyBy]) {
       await clock.set(instant);
-      await refreshDevice(context, getKey(car));
+      await refreshDevice(context, getDeviceKey(car));
     }
   }
   await clock.set(eventTime);

@@ -93,16 +93,16 @@ export function advanceDevice(device, nowMs) {
 
 /** The device with changes. Like a real one, a car starts when it is plugged in. */
 export function changeDevice(device, changes) {
-  const changed = { ...device, ...changes };
+  const changedDevice = { ...device, ...changes };
   if (device.kind !== 'ev') {
-    return changed;
+    return changedDevice;
   }
-  const { pluggedIn, isCharging, batteryPct, limitPct } = changed;
+  const { pluggedIn, isCharging, batteryPct, limitPct } = changedDevice;
   return {
-    ...changed,
+    ...changedDevice,
     isCharging:
       pluggedIn && batteryPct < limitPct && (isCharging || !device.pluggedIn),
-    timerStartAt: pluggedIn ? changed.timerStartAt : null,
+    timerStartAt: pluggedIn ? changedDevice.timerStartAt : null,
   };
 }
 

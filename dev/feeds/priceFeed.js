@@ -16,20 +16,21 @@ const PUBLICATION_TIME = '13:00';
  * middays and stormy nights; a calm day's evening peaks above the caps.
  */
 export function createFakePrices(date) {
-  const winter = getWinterShare(date);
-  const wind = getNoise(`wind ${date}`);
-  const sun = (0.45 + 0.55 * getNoise(`sun ${date}`)) * (1 - 0.88 * winter);
+  const winterShare = getWinterShare(date);
+  const windFactor = getNoise(`wind ${date}`);
+  const solarFactor =
+    (0.45 + 0.55 * getNoise(`sun ${date}`)) * (1 - 0.88 * winterShare);
   const demand = isWeekend(date) ? 0.55 : 1;
-  const baseEurMwh = 65 + 35 * demand - 95 * wind ** 3;
-  const peakEurMwh = demand * (45 + 230 * (1 - wind) ** 2.5);
+  const baseEurMwh = 65 + 35 * demand - 95 * windFactor ** 3;
+  const peakEurMwh = demand * (45 + 230 * (1 - windFactor) ** 2.5);
 
   return listBerlinHours(date).map(({ startMs, hour: hourText }) => {
     const hour = Number(hourText);
     const priceEurMwh =
       baseEurMwh +
       peakEurMwh * 0.6 * getPeakShare(hour, 7.5, 1.8) +
-      peakEurMwh * getPeakShare(hour, 20 - 2.4 * winter, 2.2) -
-      165 * sun * getPeakShare(hour, 13, 3.2) -
+      peakEurMwh * getPeakShare(hour, 20 - 2.4 * winterShare, 2.2) -
+      165 * solarFactor * getPeakShare(hour, 13, 3.2) -
       24 * getPeakShare(hour, 3, 2.5) +
       8 * getNoise(`price ${startMs}`);
     return {

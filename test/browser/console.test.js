@@ -104,14 +104,14 @@ test('tells the customer that an opened message was read', async t => {
 
 test("shows a colleague's reply with their address", async t => {
   const customer = await askQuestion(t);
-  const colleague = await connectAgent(t, server);
+  const otherAgent = await connectAgent(t, server);
   const { page } = await openConsole(t, customer);
 
-  await colleague.sendReply(customer, 'Answer');
+  await otherAgent.sendReply(customer, 'Answer');
 
   assert.equal(
     await page.getByRole('article').nth(1).textContent(),
-    `Answer${colleague.email} · 10:00 · Sent`,
+    `Answer${otherAgent.email} · 10:00 · Sent`,
   );
 });
 

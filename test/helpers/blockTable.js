@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { waitUntil } from './waitUntil.js';
 
-/** Locks a table, so that a test can hold a request or a job in mid-flight. */
+/** Locks a table, so that a test can block a request or a job at its query. */
 export async function blockTable(server, tableName) {
   const client = new pg.Client(server.env.DATABASE_URL);
   await client.connect();

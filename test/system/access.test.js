@@ -31,11 +31,11 @@ const PUBLIC_ROUTES = [
 const routes = collectRoutes();
 let server;
 let fixtures;
-let stranger;
+let otherCustomer;
 
 before(async () => {
   server = await startTestServer();
-  ({ customer: stranger } = await signUpWithDevices(server, {
+  ({ customer: otherCustomer } = await signUpWithDevices(server, {
     isConfirmed: true,
   }));
   fixtures = await createRouteFixtures(server);
@@ -107,7 +107,7 @@ test("every customer route with an id refuses another customer's", async () => {
   );
 
   assert.deepEqual(
-    await listDeviations(idRoutes, 404, { token: stranger.token }),
+    await listDeviations(idRoutes, 404, { token: otherCustomer.token }),
     [],
   );
 });

@@ -50,10 +50,12 @@ after(async () => {
 });
 
 async function assertSameFile(path) {
-  const restored = await restoredApi.createClient(customer.token).get(path);
+  const restoredResponse = await restoredApi
+    .createClient(customer.token)
+    .get(path);
 
-  assert.equal(restored.status, 200);
-  assert.deepEqual(restored.body, (await customer.get(path)).body);
+  assert.equal(restoredResponse.status, 200);
+  assert.deepEqual(restoredResponse.body, (await customer.get(path)).body);
 }
 
 test('a restored dump serves the same invoice PDF', async () => {

@@ -53,7 +53,7 @@ before(async () => {
   await activateContracts(server.context);
   await server.runQueuedJobs();
 
-  const victim = await addWorker();
+  const targetWorker = await addWorker();
   const [{ workerId }] = await server.queryRows(
     'select worker_id from worker_heartbeats',
   );
@@ -68,7 +68,7 @@ before(async () => {
       (await countRows('graphile_worker.jobs where locked_at is not null')) ===
       JOB_SLOT_COUNT,
   );
-  await victim.stop('SIGKILL');
+  await targetWorker.stop('SIGKILL');
   await block.unblock();
 
   // Stands for two minutes passing; a starting worker checks the heartbeats at once.

@@ -94,9 +94,11 @@ export function findPendingScheduleChange(entries, handledUntil, now) {
 export function findNextScheduleChange(entries, now) {
   const today = toBerlinDate(now);
   const period = { start: today, end: addDays(today, 8) };
-  const next = listChanges(entries, period).find(
+  const nextChange = listChanges(entries, period).find(
     change => change.startsAt > now,
   );
   // Entries of the skipped hour share one instant, at which the last one counts.
-  return next ? findLatestScheduleChange(entries, next.startsAt) : null;
+  return nextChange
+    ? findLatestScheduleChange(entries, nextChange.startsAt)
+    : null;
 }

@@ -63,10 +63,10 @@ export function updateSlots(plan, observation) {
     car.pluggedIn !== previousCar.pluggedIn ||
     deviatesFromSlots(plan, observation)
   ) {
-    const replanned = replanSlots(plan, observation);
+    const updatedPlan = replanSlots(plan, observation);
     const hasEnoughTime =
-      replanned.hasEnoughTime || isStillOnTime(plan, observation);
-    return { ...replanned, hasEnoughTime };
+      updatedPlan.hasEnoughTime || isStillOnTime(plan, observation);
+    return { ...updatedPlan, hasEnoughTime };
   }
   const slots = listRemainingSlots(plan.slots, now);
   // A shortfall within the tolerance is charged right after the last slot.

@@ -41,8 +41,8 @@ export function normalizeCardNumber(text) {
 
 function hasLuhnChecksum(digits) {
   const checksum = [...digits].reverse().reduce((sum, digit, index) => {
-    const weighted = Number(digit) * (index % 2 === 0 ? 1 : 2);
-    return sum + (weighted > 9 ? weighted - 9 : weighted);
+    const weightedDigit = Number(digit) * (index % 2 === 0 ? 1 : 2);
+    return sum + (weightedDigit > 9 ? weightedDigit - 9 : weightedDigit);
   }, 0);
   return checksum % 10 === 0;
 }

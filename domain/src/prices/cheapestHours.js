@@ -46,7 +46,7 @@ export function findCheapestWindow(hourlyPrices, hourCount, now) {
   const comingHours = hourlyPrices.filter(
     hour => getStartMs(hour) >= new Date(now).getTime(),
   );
-  let cheapest = null;
+  let cheapestWindow = null;
   for (let index = 0; index + hourCount <= comingHours.length; index++) {
     const hours = comingHours.slice(index, index + hourCount);
     const start = new Date(hours[0].start);
@@ -55,10 +55,10 @@ export function findCheapestWindow(hourlyPrices, hourCount, now) {
     const isGapless = end - start === hourCount * HOUR_MS;
     if (
       isGapless &&
-      (cheapest === null || meanPriceCt < cheapest.meanPriceCt)
+      (cheapestWindow === null || meanPriceCt < cheapestWindow.meanPriceCt)
     ) {
-      cheapest = { start, end, meanPriceCt };
+      cheapestWindow = { start, end, meanPriceCt };
     }
   }
-  return cheapest;
+  return cheapestWindow;
 }

@@ -18,11 +18,11 @@ export function listPriceAlerts(hourlyPrices, thresholds, now) {
   for (const { start, priceCt } of hourlyPrices) {
     const kind = getAlertKind(priceCt, thresholds);
     const end = addMilliseconds(start, HOUR_MS);
-    const previous = runs.at(-1);
-    if (previous?.kind === kind && end - previous.end === HOUR_MS) {
+    const previousRun = runs.at(-1);
+    if (previousRun?.kind === kind && end - previousRun.end === HOUR_MS) {
       const selectExtreme = kind === 'low' ? Math.min : Math.max;
-      previous.end = end;
-      previous.priceCt = selectExtreme(previous.priceCt, priceCt);
+      previousRun.end = end;
+      previousRun.priceCt = selectExtreme(previousRun.priceCt, priceCt);
     } else if (kind) {
       runs.push({ kind, start: new Date(start), end, priceCt });
     }

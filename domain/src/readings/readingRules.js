@@ -41,32 +41,38 @@ function describeConflict(code, { valueKwh, readAt }) {
   return { code, field: 'valueKwh', values: { valueKwh, readAt } };
 }
 
-function validateOrder({ valueKwh, readAt }, previous, next) {
-  if (previous?.readAt === readAt && previous.origin === 'meter_exchange') {
+function validateOrder({ valueKwh, readAt }, previousReading, nextReading) {
+  if (
+    previousReading?.readAt === readAt &&
+    previousReading.origin === 'meter_exchange'
+  ) {
     return { code: 'READING_ON_EXCHANGE_DATE', field: 'readAt' };
   }
-  if (previous && valueKwh < previous.valueKwh) {
-    return describeConflict('READING_BELOW_PREVIOUS', previous);
+  if (previousReading && valueKwh < previousReading.valueKwh) {
+    return describeConflict('READING_BELOW_PREVIOUS', previousReading);
   }
-  if (next && valueKwh > next.valueKwh) {
-    return describeConflict('READING_ABOVE_LATER', next);
+  if (nextReading && valueKwh > nextReading.valueKwh) {
+    return describeConflict('READING_ABOVE_LATER', nextReading);
   }
   return null;
 }
 
-function validatePlausibility({ valueKwh, readAt, confirmed }, previous) {
-  if (!previous || confirmed) {
+function validatePlausibility(
+  { valueKwh, readAt, confirmed },
+  previousReading,
+) {
+  if (!previousReading || confirmed) {
     return null;
   }
-  const increaseWh = toWh(valueKwh) - toWh(previous.valueKwh);
-  const dayCount = Math.max(1, countDays(previous.readAt, readAt));
+  const increaseWh = toWh(valueKwh) - toWh(previousReading.valueKwh);
+  const dayCount = Math.max(1, countDays(previousReading.readAt, readAt));
   if (increaseWh * 365 <= MAX_PLAUSIBLE_YEARLY_WH * dayCount) {
     return null;
   }
   return {
     code: 'READING_NEEDS_CONFIRMATION',
     field: 'valueKwh',
-    values: { increaseKwh: increaseWh / 1000, readAt: previous.readAt },
+    values: { increaseKwh: increaseWh / 1000, readAt: previousReading.readAt },
   };
 }
 
@@ -76,13 +82,15 @@ function validatePlausibility({ valueKwh, readAt, confirmed }, previous) {
  * before and after any date are of the same meter.
  */
 export function validateReading(reading, { readings, today, settledUntil }) {
-  const previous = readings.findLast(({ readAt }) => readAt <= reading.readAt);
-  const next = readings.find(({ readAt }) => readAt > reading.readAt);
+  const previousReading = readings.findLast(
+    ({ readAt }) => readAt <= reading.readAt,
+  );
+  const nextReading = readings.find(({ readAt }) => readAt > reading.readAt);
   return (
     validateReadingValue(reading.valueKwh) ??
     validateReadingDate(reading.readAt, { today, settledUntil }) ??
-    validateOrder(reading, previous, next) ??
-    validatePlausibility(reading, previous)
+    validateOrder(reading, previousReading, nextReading) ??
+    validatePlausibility(reading, previousReading)
   );
 }
 

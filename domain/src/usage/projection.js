@@ -35,15 +35,16 @@ function projectFromRegister(registerPoints) {
   if (registerPoints.length < 2) {
     return null;
   }
-  const last = registerPoints.at(-1);
-  const yearEarlier = addDays(last.date, -PROJECTION_DAY_COUNT);
-  const first =
+  const lastPoint = registerPoints.at(-1);
+  const yearEarlier = addDays(lastPoint.date, -PROJECTION_DAY_COUNT);
+  const firstPoint =
     registerPoints.findLast(({ date }) => date <= yearEarlier) ??
     registerPoints[0];
   return {
     basis: 'readings',
-    energyWh: last.registerWh - first.registerWh,
-    intervalCount: countDays(first.date, last.date) * INTERVALS_PER_DAY,
+    energyWh: lastPoint.registerWh - firstPoint.registerWh,
+    intervalCount:
+      countDays(firstPoint.date, lastPoint.date) * INTERVALS_PER_DAY,
   };
 }
 

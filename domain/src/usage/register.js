@@ -28,21 +28,21 @@ export function listRegisterPoints(readings) {
  * at the start of supply.
  */
 export function getRegisterWh({ contract, registerPoints, projection }, date) {
-  const previous = registerPoints.findLast(point => point.date <= date);
-  const next = registerPoints.find(point => point.date > date);
-  if (previous && next) {
-    const increaseWh = next.registerWh - previous.registerWh;
-    const elapsedDayCount = countDays(previous.date, date);
-    const dayCount = countDays(previous.date, next.date);
+  const previousPoint = registerPoints.findLast(point => point.date <= date);
+  const nextPoint = registerPoints.find(point => point.date > date);
+  if (previousPoint && nextPoint) {
+    const increaseWh = nextPoint.registerWh - previousPoint.registerWh;
+    const elapsedDayCount = countDays(previousPoint.date, date);
+    const dayCount = countDays(previousPoint.date, nextPoint.date);
     return (
-      previous.registerWh +
+      previousPoint.registerWh +
       Math.round((increaseWh * elapsedDayCount) / dayCount)
     );
   }
-  const nearest = previous ??
-    next ?? { date: contract.startDate, registerWh: 0 };
-  const intervalCount = countDays(nearest.date, date) * INTERVALS_PER_DAY;
-  return nearest.registerWh + projectEnergyWh(projection, intervalCount);
+  const nearestPoint = previousPoint ??
+    nextPoint ?? { date: contract.startDate, registerWh: 0 };
+  const intervalCount = countDays(nearestPoint.date, date) * INTERVALS_PER_DAY;
+  return nearestPoint.registerWh + projectEnergyWh(projection, intervalCount);
 }
 
 /** Whether getRegisterWh has to project the value for date. */

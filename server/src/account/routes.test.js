@@ -180,9 +180,9 @@ test("refuses a deleted customer's referral code", async () => {
   const referrer = await server.signUp();
   await cancelContract(referrer);
   await referrer.delete('/me');
-  const friend = await server.logIn();
+  const referredCustomer = await server.logIn();
 
-  const { body } = await friend.post(
+  const { body } = await referredCustomer.post(
     '/contracts',
     createOrder({ referralCode: referrer.referralCode }),
   );

@@ -75,12 +75,12 @@ for (const [entryNames, expectedStatus] of [
 }
 
 test('a return within a booked batch fails only its own debit', async () => {
-  const first = await server.signUpWithInvoice();
+  const firstCustomer = await server.signUpWithInvoice();
   const { customer, batchCredit, debitReturn } = await exportOneDebit();
 
   await server.importEntries(debitReturn, { ...batchCredit, amountEur: 160 });
 
-  assert.equal(await server.getInvoiceStatus(first.invoice), 'overdue');
+  assert.equal(await server.getInvoiceStatus(firstCustomer.invoice), 'overdue');
   assert.equal(await server.getInvoiceStatus(customer.invoice), 'paid');
 });
 

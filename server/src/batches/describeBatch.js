@@ -7,8 +7,8 @@ export const EXPORT_COMMANDS = {
 
 /** "3 debits, €240.00" */
 export function describePayments({ kind, paymentCount, totalEur }) {
-  const noun = paymentCount === 1 ? kind : `${kind}s`;
-  return `${paymentCount} ${noun}, ${formatEur(totalEur, 'en')}`;
+  const kindLabel = paymentCount === 1 ? kind : `${kind}s`;
+  return `${paymentCount} ${kindLabel}, ${formatEur(totalEur, 'en')}`;
 }
 
 export function describeBatch(batch) {

@@ -87,9 +87,9 @@ test('tells agents which replies the customer read', async t => {
 test("ignores the customerId in a customer's receipt", async t => {
   const { customer } = await connectAfterReplies(t, ['Answer']);
   await customer.get('/chat');
-  const stranger = await connectCustomer(t, server);
+  const otherCustomer = await connectCustomer(t, server);
 
-  await stranger.socket.emitWithAck('message:read', {
+  await otherCustomer.socket.emitWithAck('message:read', {
     customerId: customer.id,
   });
 

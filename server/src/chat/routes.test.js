@@ -87,9 +87,9 @@ test('does not skip a message whose transaction commits late', async () => {
   const { body: photo } = await customer.post('/photos', {
     base64: IMAGE_BASE64,
   });
-  const sends = [];
+  const sendPromises = [];
   const startSend = message =>
-    sends.push(
+    sendPromises.push(
       sendMessage(server.context, { ...message, customerId: customer.id }),
     );
 
@@ -106,7 +106,7 @@ test('does not skip a message whose transaction commits late', async () => {
     );
     return (await customer.get('/chat')).body;
   });
-  await Promise.all(sends);
+  await Promise.all(sendPromises);
 
   const after = firstPage.items.at(-1)?.id ?? 0;
   assert.deepEqual(await listMessageBodies(customer, `?after=${after}`), [

@@ -47,12 +47,12 @@ test('acknowledges a message with its stored fields', async t => {
 
 test('stores a message once when two sockets send it at the same time', async t => {
   const customer = await connectCustomer(t, server);
-  const reconnected = await connectCustomer(t, server, customer);
+  const reconnectedCustomer = await connectCustomer(t, server, customer);
   const message = { body: 'Hello', idempotencyKey: 'key-1' };
 
   const [first, second] = await Promise.all([
     emitMessage(customer.socket, message),
-    emitMessage(reconnected.socket, message),
+    emitMessage(reconnectedCustomer.socket, message),
   ]);
 
   assert.deepEqual(second, first);
@@ -85,12 +85,12 @@ test('delivers a reply that another API process received', async t => {
 test("shows an agent's reply to other agents with its author", async t => {
   const customer = await connectCustomer(t, server);
   const author = await connectAgent(t, server);
-  const colleague = await connectAgent(t, server);
+  const otherAgent = await connectAgent(t, server);
   await customer.sendText('Question');
 
   await author.sendReply(customer, 'Answer');
 
-  const [, reply] = await colleague.waitForEvents('message:new', 2);
+  const [, reply] = await otherAgent.waitForEvents('message:new', 2);
   assert.equal(reply.agentEmail, author.email);
 });
 
@@ -108,26 +108,28 @@ test("keeps the agent's address from the customer", async t => {
 
 test("sends a customer none of another customer's events", async t => {
   const customer = await connectCustomer(t, server);
-  const stranger = await connectCustomer(t, server);
+  const otherCustomer = await connectCustomer(t, server);
   const agent = await connectAgent(t, server);
   await customer.sendText('Private');
   await agent.waitForEvents('message:new');
   await agent.socket.emitWithAck('message:read', { customerId: customer.id });
   await customer.waitForEvents('message:read');
 
-  const ownMessage = await stranger.sendText('Own');
+  const ownMessage = await otherCustomer.sendText('Own');
 
-  await stranger.waitForEvents('message:new');
-  assert.deepEqual(stranger.socket.received, { 'message:new': [ownMessage] });
+  await otherCustomer.waitForEvents('message:new');
+  assert.deepEqual(otherCustomer.socket.received, {
+    'message:new': [ownMessage],
+  });
 });
 
 test("ignores the customerId and sender in a customer's message", async t => {
-  const victim = await server.logIn();
+  const targetCustomer = await server.logIn();
   const customer = await connectCustomer(t, server);
 
   const message = await emitMessage(customer.socket, {
     body: 'Hello',
-    customerId: victim.id,
+    customerId: targetCustomer.id,
     sender: 'agent',
   });
 

@@ -50,23 +50,23 @@ const SETTINGS = {
  */
 export function loadConfig(env, keys = Object.keys(SETTINGS)) {
   const config = {};
-  const problems = [];
+  const errorMessages = [];
   for (const key of keys) {
     const [variable, schema] = SETTINGS[key];
     const result = schema.safeParse(env[variable] || undefined);
     if (result.success) {
       config[key] = result.data;
     } else if (env[variable]) {
-      problems.push(
+      errorMessages.push(
         `${variable} is invalid: ${result.error.issues[0].message}`,
       );
     } else {
-      problems.push(`${variable} is not set`);
+      errorMessages.push(`${variable} is not set`);
     }
   }
-  if (problems.length > 0) {
+  if (errorMessages.length > 0) {
     throw new OperatorError(
-      `Invalid settings (see docs/operations.md):\n  ${problems.join('\n  ')}`,
+      `Invalid settings (see docs/operations.md):\n  ${errorMessages.join('\n  ')}`,
     );
   }
   return config;

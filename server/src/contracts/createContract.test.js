@@ -128,12 +128,12 @@ test('answers a repeated order although its start has become too early', async (
   const customer = await server.logIn();
   const order = createOrder({ startDate: '2023-12-15' });
   const headers = { 'idempotency-key': 'order-1' };
-  const first = await customer.post('/contracts', order, headers);
+  const firstResponse = await customer.post('/contracts', order, headers);
   server.context.clock.set('2023-12-02T09:00:00Z');
 
-  const second = await customer.post('/contracts', order, headers);
+  const secondResponse = await customer.post('/contracts', order, headers);
 
-  assert.deepEqual(second.body, first.body);
+  assert.deepEqual(secondResponse.body, firstResponse.body);
 });
 
 test('refuses a second contract while one is running', async () => {

@@ -230,7 +230,7 @@ test('hides a photo that is in no message from agents', async () => {
 test("serves an agent's image to its addressee only", async t => {
   const agent = await connectAgent(t, server);
   const customer = await server.logIn();
-  const stranger = await server.logIn();
+  const otherCustomer = await server.logIn();
   await writeAs(customer);
   const { body } = await agent.post(`/conversations/${customer.id}/photos`, {
     base64: IMAGE_BASE64,
@@ -242,5 +242,5 @@ test("serves an agent's image to its addressee only", async t => {
   });
 
   assert.equal((await customer.get(imagePath)).status, 200);
-  assert.equal((await stranger.get(imagePath)).status, 404);
+  assert.equal((await otherCustomer.get(imagePath)).status, 404);
 });

@@ -25,14 +25,14 @@ async function measureEnergyWh(db, contract, today) {
   }
   const { start, end } = getSupplyPeriod(contract);
   const model = await loadUsageModel(db, contract, getDayStart(today));
-  const delivered =
+  const intervalTotals =
     contract.meterType === 'smart'
       ? await getIntervalTotals(db, contract.id, {
           start,
           end: getEarlierDate(end, today),
         })
       : NO_INTERVALS;
-  return measureTotalEnergyWh(model, delivered.energyWh);
+  return measureTotalEnergyWh(model, intervalTotals.energyWh);
 }
 
 /** Measures one batch of referred contracts, and queues itself while more may be due. */

@@ -31,17 +31,17 @@ export async function readImportFile(path) {
 export function removeDuplicates(entries, { keyName, getKey }) {
   const entriesByKey = new Map();
   for (const entry of entries) {
-    const earlier = entriesByKey.get(getKey(entry));
-    if (!earlier) {
+    const earlierEntry = entriesByKey.get(getKey(entry));
+    if (!earlierEntry) {
       entriesByKey.set(getKey(entry), entry);
     } else if (
       Object.keys(entry).some(
-        name => name !== 'line' && entry[name] !== earlier[name],
+        name => name !== 'line' && entry[name] !== earlierEntry[name],
       )
     ) {
       throw new ImportError(
         entry.line,
-        `same ${keyName} as line ${earlier.line}, with another value`,
+        `same ${keyName} as line ${earlierEntry.line}, with another value`,
       );
     }
   }

@@ -34,10 +34,10 @@ test('sends the latest value and its time to a socket that connects', async t =>
 });
 
 test("sends a new value to its customer's socket and to no other", async t => {
-  const other = await server.signUp(DYNAMIC_ORDER);
+  const otherCustomer = await server.signUp(DYNAMIC_ORDER);
   const customer = await signUpSupplied();
   await postWatts(server, customer, 100);
-  const otherSocket = await connectSocket(t, server.url, other.token);
+  const otherSocket = await connectSocket(t, server.url, otherCustomer.token);
   const socket = await connectSocket(t, server.url, customer.token);
   await waitUntil(() => socket.received['live:watts']);
 

@@ -77,13 +77,13 @@ export async function saveRegisters(db, registers, now) {
     if (isRedundant(candidate, storedReading)) {
       continue;
     }
-    const earlier = readings
+    const earlierReadings = readings
       .filter(reading => reading.readAt < readAt)
       .slice(-1);
-    const later = readings.filter(reading => reading.readAt > readAt);
+    const laterReadings = readings.filter(reading => reading.readAt > readAt);
     const violation = validateReading(
       { ...candidate, confirmed: true },
-      { readings: [...earlier, ...later], today },
+      { readings: [...earlierReadings, ...laterReadings], today },
     );
     if (violation) {
       conflictCount += 1;
@@ -94,7 +94,7 @@ export async function saveRegisters(db, registers, now) {
       meterIndex: getMeterIndex(readings, readAt),
       replacedId: storedReading?.id,
     };
-    readingsByContractId.set(contractId, [reading, ...later]);
+    readingsByContractId.set(contractId, [reading, ...laterReadings]);
     acceptedReadings.push(reading);
   }
   await saveSmartReadings(db, acceptedReadings, now);

@@ -143,13 +143,13 @@ test('pre-notifies a retried debit with date, amount, mandate and creditor', asy
   const { body } = await customer.put('/payment-method', SEPA_DETAILS);
 
   const [{ text }] = await findEmails(server, customer.email, /We will debit/);
-  const facts = [
+  const expectedPatterns = [
     '4 December 2023',
     '€80.00',
     body.mandateReference,
     'DE98ZZZ09999999999',
   ];
-  assert.match(text, new RegExp(facts.join('[^]*')));
+  assert.match(text, new RegExp(expectedPatterns.join('[^]*')));
 });
 
 test('moves an unexported debit to the new account', async () => {

@@ -52,17 +52,17 @@ for (const [description, content] of [
 
 test('serves a photo to its owner only', async () => {
   const { body } = await uploadFile(await server.logIn(), cameraJpeg);
-  const stranger = await server.logIn();
+  const otherCustomer = await server.logIn();
 
-  assert.equal((await stranger.get(body.photoPath)).status, 404);
+  assert.equal((await otherCustomer.get(body.photoPath)).status, 404);
 });
 
 test("refuses a reading with another customer's photo", async () => {
   const { photoPath } = (await uploadFile(await server.logIn(), cameraJpeg))
     .body;
-  const stranger = await server.signUp();
+  const otherCustomer = await server.signUp();
 
-  const { body } = await stranger.post('/readings', {
+  const { body } = await otherCustomer.post('/readings', {
     valueKwh: 1,
     readAt: '2023-12-01',
     photoPath,

@@ -105,13 +105,13 @@ test('does not restore a deleted reading when its request is repeated', async ()
 });
 
 test("refuses to delete another customer's reading", async () => {
-  const [owner, stranger] = [await server.signUp(), await server.signUp()];
+  const [owner, otherCustomer] = [await server.signUp(), await server.signUp()];
   const { body } = await owner.post('/readings', {
     readAt: '2023-12-01',
     valueKwh: 1000,
   });
 
-  const { status } = await stranger.delete(`/readings/${body.id}`);
+  const { status } = await otherCustomer.delete(`/readings/${body.id}`);
 
   assert.equal(status, 404);
 });

@@ -47,15 +47,15 @@ test('credits once for twenty concurrent choices', async () => {
     chooseReward(referrer, index % 2 ? 'store' : 'invoice'),
   );
 
-  const accepted = responses.filter(({ status }) => status === 200);
+  const acceptedResponses = responses.filter(({ status }) => status === 200);
   const expectedCredits = {
     store: { store: 50, invoice: 0 },
     invoice: { store: 0, invoice: 35 },
   };
-  assert.equal(accepted.length, 1);
+  assert.equal(acceptedResponses.length, 1);
   assert.deepEqual(
     await getCreditsEur(referrer),
-    expectedCredits[accepted[0].body.reward],
+    expectedCredits[acceptedResponses[0].body.reward],
   );
 });
 

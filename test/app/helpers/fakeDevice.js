@@ -9,31 +9,31 @@ export function createFakeDevice({ initialUrl = null }) {
   const events = new EventEmitter();
   let networkState = { isConnected: true, isInternetReachable: true };
 
-  function subscribe(eventName, listener) {
+  function addListener(eventName, listener) {
     events.on(eventName, listener);
     return { remove: () => events.off(eventName, listener) };
   }
 
-  function emit(eventName, payload) {
+  function emitEvent(eventName, payload) {
     return act(async () => events.emit(eventName, payload));
   }
 
-  AppState.addEventListener.mockImplementation(subscribe);
-  Linking.addEventListener.mockImplementation(subscribe);
+  AppState.addEventListener.mockImplementation(addListener);
+  Linking.addEventListener.mockImplementation(addListener);
   Linking.getInitialURL.mockResolvedValueOnce(initialUrl);
   NetInfo.addEventListener.mockImplementation(listener => {
     listener(networkState);
-    return subscribe('network', listener).remove;
+    return addListener('network', listener).remove;
   });
 
   return {
     setConnected(isConnected) {
       networkState = { isConnected, isInternetReachable: isConnected };
-      return emit('network', networkState);
+      return emitEvent('network', networkState);
     },
-    moveToBackground: () => emit('change', 'background'),
-    moveToForeground: () => emit('change', 'active'),
-    openLink: url => emit('url', { url }),
+    moveToBackground: () => emitEvent('change', 'background'),
+    moveToForeground: () => emitEvent('change', 'active'),
+    openLink: url => emitEvent('url', { url }),
     pressAndroidBack: () =>
       act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
   };

@@ -40,8 +40,10 @@ export default function ConversationList({ list }) {
     openConversation(conversations[selectedIndex - 1]),
   );
   useKeyDown('Control+j', () => {
-    const next = conversations[selectedIndex + 1];
-    openConversation(next?.waitingSince ? next : groups.waiting?.[0]);
+    const nextConversation = conversations[selectedIndex + 1];
+    openConversation(
+      nextConversation?.waitingSince ? nextConversation : groups.waiting?.[0],
+    );
   });
   useKeyDown('Escape', () => {
     tabStopRef.current?.focus();
