@@ -15,7 +15,6 @@ import { waitUntil } from '../helpers/waitUntil.js';
 // One of two workers gets SIGKILL during this month's billing run.
 
 const CONTRACT_COUNT = 24;
-const JOB_SLOT_COUNT = 16;
 
 let server;
 const workers = [];
@@ -34,6 +33,14 @@ async function countRows(fromClause) {
     `select count(*) from ${fromClause}`,
   );
   return count;
+}
+
+async function isDeliveringInvoice(workerId) {
+  const jobs = await server.queryRows(
+    "select id from graphile_worker.jobs where task_identifier = 'deliverInvoice' and locked_by = $1",
+    [workerId],
+  );
+  return jobs.length > 0;
 }
 
 async function signUpCardCustomers(startDate) {
@@ -59,15 +66,11 @@ before(async () => {
   );
   await addWorker();
 
-  // Holding up the PDFs keeps both workers in the middle of the run.
+  // No deliverInvoice job can finish while invoice_pdfs is locked.
   const block = await blockTable(server, 'invoice_pdfs');
   await enqueueJob(server.context.pool, 'startBillingRun', {});
   await block.waitForBlockedQuery();
-  await waitUntil(
-    async () =>
-      (await countRows('graphile_worker.jobs where locked_at is not null')) ===
-      JOB_SLOT_COUNT,
-  );
+  await waitUntil(() => isDeliveringInvoice(workerId));
   await targetWorker.stop('SIGKILL');
   await block.unblock();
 
