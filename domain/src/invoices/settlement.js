@@ -116,19 +116,12 @@ function describeSettlement(input, energy, cost) {
   };
 }
 
-// An exchange can make a contract's meter smart, after a first one that was read.
-function isOpeningReadingMissing({ contract, readings, readingPeriod }) {
-  const wasExchanged = readings.some(
-    ({ origin }) => origin === 'meter_exchange',
-  );
-  const needsOpeningReading =
-    contract.meterType === 'standard' ||
-    (wasExchanged && readingPeriod.end > contract.startDate);
-  return (
-    needsOpeningReading &&
-    contract.settledUntil === null &&
-    !hasOpeningReading(contract, readings)
-  );
+// contract.meterType is the current meter's, which may have replaced a standard one.
+function wasFirstMeterRead({ model: { contract, readings }, consumptionDays }) {
+  const exchange = readings.find(({ origin }) => origin === 'meter_exchange');
+  return exchange
+    ? consumptionDays.every(({ date }) => date >= exchange.readAt)
+    : contract.meterType === 'standard';
 }
 
 function postponeSettlement(cause, causeDate) {
@@ -154,8 +147,10 @@ function postponeSettlement(cause, causeDate) {
  */
 export function calculateSettlement(input) {
   const { model, period, consumptionDays, rates } = input;
-  const { contract, today } = model;
-  if (isOpeningReadingMissing(model)) {
+  const { contract, readings, today } = model;
+  const needsOpeningReading =
+    contract.settledUntil === null && wasFirstMeterRead(input);
+  if (needsOpeningReading && !hasOpeningReading(contract, readings)) {
     return postponeSettlement('opening_reading_missing', contract.startDate);
   }
   const energy = measureSettlementEnergy(model, period, consumptionDays);
