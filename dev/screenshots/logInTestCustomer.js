@@ -7,7 +7,7 @@ import { TEST_LOGINS } from '../demo/testLogins.js';
 
 // Code requests are rate-limited, so a token is reused across scenes and runs.
 async function getToken(server, login) {
-  const tokenPath = `screenshots/.${login}-token`;
+  const tokenPath = `screenshots/.token-${new URL(server.url).port}-${login}`;
   const savedToken = await readFile(tokenPath, 'utf8').catch(() => undefined);
   const { status } = await createApiClient(server.url, savedToken).get('/home');
   if (status === 200) {
