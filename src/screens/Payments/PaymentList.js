@@ -13,7 +13,7 @@ import { usePagedResource } from '../../stores/usePagedResource';
 import PaymentAlerts from './PaymentAlerts';
 import { getPaymentTitle } from './paymentDisplay';
 import PaymentMethodRow from './PaymentMethodRow';
-import PaymentReceipt from './PaymentReceipt';
+import PaymentDetails from './PaymentDetails';
 import PaymentRow from './PaymentRow';
 
 /** Billing's Payments tab, for <Screen isScrollable={false}>. */
@@ -66,7 +66,7 @@ export default function PaymentList() {
           title={getPaymentTitle(t, selectedPayment)}
           onClose={() => setIsSheetOpen(false)}
         >
-          <PaymentReceipt
+          <PaymentDetails
             payment={selectedPayment}
             onNavigate={navigateFromReceipt}
           />

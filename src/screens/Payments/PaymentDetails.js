@@ -22,7 +22,7 @@ function describeProgress(t, payment) {
 }
 
 /** The content of a payment's sheet. onNavigate takes a route's name and params. */
-export default function PaymentReceipt({ payment, onNavigate }) {
+export default function PaymentDetails({ payment, onNavigate }) {
   const { t } = useTranslation();
   const { formatDate, formatEur } = useFormat();
   const { amountEur, failureCause, invoiceId, last4, method, status } = payment;
