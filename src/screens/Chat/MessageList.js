@@ -2,7 +2,7 @@ import { addHistoryPage } from '@arnika/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fetchHistoryPage } from '../../api/chat';
 import { TextButton } from '../../components';
 import { colors, sizes, spacing } from '../../constants';
@@ -22,6 +22,7 @@ export default function MessageList({ rows, olderCursor }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const listRef = useRef(null);
+  const heightRef = useRef(0);
   const [viewedRow, setViewedRow] = useState(null);
   const newestQueueItem = rows.at(-1).queueItem;
 
@@ -42,6 +43,17 @@ export default function MessageList({ rows, olderCursor }) {
     }
   }, [newestQueueItem]);
 
+  // When the keyboard or a banner shortens the list, its lower edge keeps its content.
+  function handleLayout({ nativeEvent: { layout } }) {
+    const heightDecrease = heightRef.current - layout.height;
+    heightRef.current = layout.height;
+    if (heightDecrease > 0) {
+      const offset =
+        listRef.current.getAbsoluteLastScrollOffset() + heightDecrease;
+      listRef.current.scrollToOffset({ offset, animated: false });
+    }
+  }
+
   const olderPageControl = isLoadingOlder ? (
     <ActivityIndicator
       accessibilityLabel={t('common.loading')}
@@ -53,7 +65,7 @@ export default function MessageList({ rows, olderCursor }) {
   );
 
   return (
-    <>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -71,11 +83,12 @@ export default function MessageList({ rows, olderCursor }) {
       {viewedRow && (
         <ImageViewer row={viewedRow} onClose={() => setViewedRow(null)} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { paddingHorizontal: spacing.lg },
   spinner: { height: sizes.touchTarget },
 });
