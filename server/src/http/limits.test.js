@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createEmailAddress } from '../../../test/helpers/customerFlows.js';
+import { connectSocket } from '../../../test/helpers/sockets.js';
 import { setUpTestServer } from '../../../test/helpers/testServer.js';
 
 const server = setUpTestServer({
@@ -25,6 +26,12 @@ async function sendRepeatedly(requestCount, sendRequest) {
 
 function getHomeThroughProxy(forwardedFor) {
   return server.api.get('/home', { 'x-forwarded-for': forwardedFor });
+}
+
+function getSocketRefusal(testContext, forwardedFor) {
+  return connectSocket(testContext, server.url, 'unknown-token', {
+    extraHeaders: { 'x-forwarded-for': forwardedFor },
+  }).catch(error => error.message);
 }
 
 test('refuses a body above 64 KiB', async () => {
@@ -76,6 +83,22 @@ test('ignores addresses that a client adds to X-Forwarded-For', async () => {
   );
 
   assert.equal(status, 429);
+});
+
+test("refuses a client's socket past its rate, before it checks the token", async t => {
+  const refusal = await sendRepeatedly(21, () =>
+    getSocketRefusal(t, '203.0.113.3'),
+  );
+
+  assert.equal(refusal, 'TOO_MANY_REQUESTS');
+});
+
+test('counts the sockets of clients behind a proxy separately', async t => {
+  const refusal = await sendRepeatedly(21, index =>
+    getSocketRefusal(t, `198.51.100.${index}`),
+  );
+
+  assert.equal(refusal, 'UNAUTHORIZED');
 });
 
 test("limits one client's code requests across addresses", async () => {

@@ -1,6 +1,7 @@
 import { Server } from 'socket.io';
 import { findSessionById, resumeSession } from '../auth/sessions.js';
 import { subscribeToEvents } from './events.js';
+import { limitConnectionRate } from './limitConnectionRate.js';
 import {
   AGENTS_ROOM,
   CUSTOMERS_ROOM,
@@ -51,6 +52,7 @@ export async function attachSocketServer(app, context) {
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
   });
+  limitConnectionRate(io, context.config);
   // Each socket would otherwise keep its HTTP upgrade request in memory.
   io.engine.on('connection', connection => {
     connection.request = null;
