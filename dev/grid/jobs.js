@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@arnika/domain';
+import { appendCheckDigit } from '../../server/src/contracts/marketLocation.js';
 import { MeterInUseError } from '../../server/src/meters/assignments.js';
 import { confirmSwitch } from '../../server/src/switches/confirmSwitch.js';
 import { listPendingSwitches } from '../../server/src/switches/queries.js';
@@ -7,9 +8,11 @@ import { rejectSwitch } from '../../server/src/switches/rejectSwitch.js';
 // Long enough to see an unconfirmed switch on Home.
 const RESPONSE_DELAY_MS = 2 * MINUTE_MS;
 
-async function processSwitchRequest(context, contractId) {
+async function processSwitchRequest(context, contract) {
+  const contractId = contract.id;
+  const marketLocationId = appendCheckDigit(`51${contract.contractNumber}`);
   try {
-    await confirmSwitch(context, { contractId });
+    await confirmSwitch(context, { contractId, marketLocationId });
   } catch (error) {
     if (!(error instanceof MeterInUseError)) {
       throw error;
@@ -26,7 +29,7 @@ async function processSwitchRequests(context) {
   const now = context.clock.now();
   for (const contract of await listPendingSwitches(context.pool)) {
     if (now - contract.createdAt >= RESPONSE_DELAY_MS) {
-      await processSwitchRequest(context, contract.id);
+      await processSwitchRequest(context, contract);
     }
   }
 }

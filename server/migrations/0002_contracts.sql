@@ -27,6 +27,8 @@ create table contracts (
   postcode text not null,
   city text not null,
   address text not null generated always as (street || ', ' || postcode || ' ' || city) stored,
+  -- The supply point's ID (Marktlokation), from the grid operator's confirmation.
+  market_location_id text check (market_location_id ~ '^\d{11}$'),
   meter_number text not null,
   meter_type text not null check (meter_type in ('standard', 'smart')),
   tariff text not null check (tariff in ('fixed', 'dynamic')),

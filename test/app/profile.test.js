@@ -58,6 +58,21 @@ test('shares the data export as UTF-8 JSON', async () => {
   );
 });
 
+test('shows the market location ID in the contract details', async () => {
+  const customer = await server.signUp();
+  await server.runCli(
+    'contracts',
+    'set-market-location',
+    customer.contract.id,
+    '41373559241',
+  );
+  await openProfile(customer);
+
+  await pressButton(/Contract details/);
+
+  expect(await screen.findByText('41373559241')).toBeOnTheScreen();
+});
+
 test('withdraws from a new contract', async () => {
   const { customer } = await openNewCustomerProfile();
   await pressButton(/Withdraw from contract/);

@@ -88,7 +88,7 @@ function getNextDeposit({ model, deposits }) {
 }
 
 function describeSettlement(input, energy, cost) {
-  const { tariff, startDate, endDate } = input.model.contract;
+  const { marketLocationId, tariff, startDate, endDate } = input.model.contract;
   const { workPriceCt, baseFeeEur, dynamicComponentCt } = input.model.contract;
   const meterSections = listMeterSections(
     input,
@@ -96,6 +96,7 @@ function describeSettlement(input, energy, cost) {
     energy.intervalDays,
   );
   return {
+    marketLocationId,
     tariff,
     startDate,
     endDate,

@@ -3,6 +3,10 @@ import {
   CONTRACT_ARGUMENT,
   resolveContractArgument,
 } from './contractArgument.js';
+import {
+  parseMarketLocationId,
+  saveMarketLocationId,
+} from './marketLocation.js';
 
 function createTerminationHandler(terminateOwnContract) {
   return async (context, contractArgument) => {
@@ -20,10 +24,27 @@ function createTerminationHandler(terminateOwnContract) {
   };
 }
 
+async function runSetMarketLocation(
+  { pool, print },
+  contractArgument,
+  marketLocationId,
+) {
+  const { id: contractId } = await resolveContractArgument(
+    pool,
+    contractArgument,
+  );
+  await saveMarketLocationId(pool, contractId, marketLocationId);
+  print(
+    `Contract ${contractId} has the market location ID ${marketLocationId}.`,
+  );
+}
+
 export default function addContractCommands(program, createAction) {
   const contracts = program
     .command('contracts')
-    .description('record what a customer declares by letter, e-mail or chat');
+    .description(
+      'record what a customer or the grid operator declares outside the app',
+    );
 
   contracts
     .command('cancel')
@@ -36,4 +57,11 @@ export default function addContractCommands(program, createAction) {
     .description('withdraw from a contract as the customer would today')
     .argument(...CONTRACT_ARGUMENT)
     .action(createAction(createTerminationHandler(withdrawContract)));
+
+  contracts
+    .command('set-market-location')
+    .description('add or correct the market location ID for later settlements')
+    .argument(...CONTRACT_ARGUMENT)
+    .argument('<market-location-id>', '11 digits', parseMarketLocationId)
+    .action(createAction(runSetMarketLocation));
 }

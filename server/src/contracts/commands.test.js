@@ -30,6 +30,20 @@ test('withdraw ends a pending switch as a withdrawal', async () => {
   );
 });
 
+test('set-market-location stores the ID of a confirmed contract', async () => {
+  const customer = await server.signUp();
+
+  await server.runCli(
+    'contracts',
+    'set-market-location',
+    customer.contract.id,
+    '41373559241',
+  );
+
+  const { body } = await customer.get('/home');
+  assert.equal(body.contract.marketLocationId, '41373559241');
+});
+
 test('names an argument that is neither an id nor a contract number', async () => {
   await assert.rejects(
     server.runCli('contracts', 'cancel', 'RE-1'),

@@ -46,6 +46,7 @@ export const contractSchema = z.object({
   street: z.string(),
   postcode: z.string(),
   city: z.string(),
+  marketLocationId: z.string().nullable(),
   meterNumber: z.string(),
   meterType: z.enum(METER_TYPES),
   tariff: z.enum(TARIFFS),

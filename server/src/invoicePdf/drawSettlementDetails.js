@@ -8,7 +8,7 @@ import { drawMonthlyUsage, drawUsageComparison } from './drawUsageCharts.js';
 
 function drawContractTerms(pdf, { invoice, t }) {
   const { settlement, recipient, vatRatePct } = invoice.content;
-  const { tariff, endDate } = settlement;
+  const { tariff, endDate, marketLocationId } = settlement;
   const nextEndDate = getLastDayOfMonth(invoice.issuedOn);
   const values = { ...settlement, ...recipient, vatRatePct, nextEndDate };
   const rows = [
@@ -16,6 +16,9 @@ function drawContractTerms(pdf, { invoice, t }) {
     ...t(`contract.termRows.${endDate ? 'cancelled' : 'running'}`, values),
     ...t('contract.supplyRows', values),
   ];
+  if (marketLocationId) {
+    rows.push([t('contract.marketLocationId'), marketLocationId]);
+  }
   drawSectionTitle(pdf, t('contract.title'), 120);
   drawTable(
     pdf,

@@ -55,7 +55,9 @@ async function renderText(
   return readPdfText(await renderInvoicePdf(invoice, supplier));
 }
 
-const annualText = await renderText(draftSettlement());
+const annualText = await renderText(
+  draftSettlement({ contract: { marketLocationId: '41373559241' } }),
+);
 
 for (const [field, expectedText] of Object.entries({
   'the supplier': 'Arnika Energie GmbH · Musterstraße 12 · 10115 Berlin',
@@ -73,6 +75,7 @@ for (const [field, expectedText] of Object.entries({
   'the term': 'Since 1 January 2025, with no minimum term',
   'the notice period': 'end of the month; earliest end 31 January 2026',
   'the grid operator': 'Musternetz GmbH, code 9900000000004',
+  'the market location ID': 'Market location ID 41373559241',
   'the contained taxes': 'Electricity tax €74.83',
   'the fuel mix': 'Coal 0% 25.5%',
   'the arbitration board': 'Schlichtungsstelle Energie e. V.',

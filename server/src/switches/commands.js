@@ -4,6 +4,7 @@ import {
   CONTRACT_ARGUMENT,
   resolveContractArgument,
 } from '../contracts/contractArgument.js';
+import { parseMarketLocationId } from '../contracts/marketLocation.js';
 import { createTextSchema } from '../http/schemas.js';
 import { confirmSwitch } from './confirmSwitch.js';
 import { listPendingSwitches } from './queries.js';
@@ -52,12 +53,20 @@ async function printPendingSwitches({ pool, print }, { all }) {
   );
 }
 
-async function runConfirmSwitch(context, contractArgument, { startDate }) {
+async function runConfirmSwitch(
+  context,
+  contractArgument,
+  { startDate, marketLocationId },
+) {
   const { id: contractId } = await resolveContractArgument(
     context.pool,
     contractArgument,
   );
-  const contract = await confirmSwitch(context, { contractId, startDate });
+  const contract = await confirmSwitch(context, {
+    contractId,
+    startDate,
+    marketLocationId,
+  });
   context.print(
     `Confirmed the switch of contract ${contractId} for ${contract.startDate}.`,
   );
@@ -88,6 +97,11 @@ export default function addSwitchCommands(program, createAction) {
     .description("record the grid operator's confirmation")
     .argument(...CONTRACT_ARGUMENT)
     .option('--start-date <date>', 'a later start of supply', parseDateArgument)
+    .option(
+      '--market-location-id <id>',
+      "the supply point's 11-digit ID, which settlements must show",
+      parseMarketLocationId,
+    )
     .action(createAction(runConfirmSwitch));
 
   switches

@@ -86,6 +86,33 @@ test('confirms a switch for a later date', async () => {
   assert.equal((await getContract(customer)).startDate, '2024-02-01');
 });
 
+test("stores a confirmation's market location ID", async () => {
+  const customer = await signUpUnconfirmed();
+
+  await runSwitchCommand(
+    'confirm',
+    customer,
+    '--market-location-id',
+    '41373559241',
+  );
+
+  assert.equal((await getContract(customer)).marketLocationId, '41373559241');
+});
+
+test('keeps the market location ID when it postpones a switch', async () => {
+  const customer = await signUpUnconfirmed();
+  await runSwitchCommand(
+    'confirm',
+    customer,
+    '--market-location-id',
+    '41373559241',
+  );
+
+  await runSwitchCommand('confirm', customer, '--start-date', '2024-02-01');
+
+  assert.equal((await getContract(customer)).marketLocationId, '41373559241');
+});
+
 test('moves the meter assignment when it postpones a confirmed switch', async () => {
   const customer = await server.signUp();
 

@@ -1,4 +1,5 @@
 import { getStartDateLimits, toBerlinDate } from '@arnika/domain';
+import { saveMarketLocationId } from '../contracts/marketLocation.js';
 import { runTransaction } from '../database/query.js';
 import { enqueueCustomerEmail } from '../email/sendEmail.js';
 import { OperatorError } from '../errors.js';
@@ -20,13 +21,19 @@ function requireStartDateInRange(contract, startDate, today) {
  * Records the grid operator's confirmation and returns the contract. A later
  * startDate postpones the supply, also of a switch that is already confirmed.
  */
-export function confirmSwitch({ pool, clock }, { contractId, startDate }) {
+export function confirmSwitch(
+  { pool, clock },
+  { contractId, startDate, marketLocationId },
+) {
   const now = clock.now();
   const today = toBerlinDate(now);
   return runTransaction(pool, async db => {
     const pendingContract = await lockPendingSwitch(db, contractId, today);
     const confirmedStartDate = startDate ?? pendingContract.startDate;
     requireStartDateInRange(pendingContract, confirmedStartDate, today);
+    if (marketLocationId) {
+      await saveMarketLocationId(db, contractId, marketLocationId);
+    }
     const isPostponed = confirmedStartDate > pendingContract.startDate;
     if (pendingContract.confirmedAt && !isPostponed) {
       return pendingContract;

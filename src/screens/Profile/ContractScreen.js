@@ -71,6 +71,12 @@ function ContractDetails({ contract }) {
           label={t('signUp.details.meterNumber')}
           value={contract.meterNumber}
         />
+        {contract.marketLocationId && (
+          <KeyValueRow
+            label={t('profile.contract.marketLocationId')}
+            value={contract.marketLocationId}
+          />
+        )}
       </SectionCard>
       <TerminationRows contract={contract} />
     </>
