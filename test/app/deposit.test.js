@@ -62,6 +62,6 @@ test('saves the chosen deposit from the next debit on', async () => {
 
   await pressButton('Pay €95 from 1 January');
 
-  await screen.findByText(/^Next debit: €95/);
+  await screen.findByText(/^Next deposit: €95/);
   expect((await customer.get('/home')).body.deposit.amountEur).toBe(95);
 });
