@@ -87,6 +87,18 @@ test('withdraws from a new contract', async () => {
   });
 });
 
+test('disables the reading reminder once the contract has ended', async () => {
+  const customer = await server.signUp({ isConfirmed: false });
+  await customer.post(`/contracts/${customer.contract.id}/cancellation`, {});
+  await openProfile(customer);
+
+  await pressButton(/Notifications/);
+
+  expect(
+    await screen.findByRole('switch', { name: /Meter reading reminder/ }),
+  ).toBeDisabled();
+});
+
 test('deletes an account that never had a contract and returns to Welcome', async () => {
   const customer = await server.logIn();
   const app = await renderApp(server, { customer });

@@ -21,10 +21,18 @@ import PriceAlertSettingsRow from '../Prices/PriceAlertSettingsRow';
 
 const RESOURCE_KEY = 'notificationSettings';
 
+function getReminderAvailability(contract) {
+  if (!contract || contract.status === 'ended') {
+    return 'noContract';
+  }
+  return contract.meterType === 'smart' ? 'smartMeter' : 'available';
+}
+
 export default function NotificationsScreen() {
   const { t } = useTranslation();
   const settings = useResource(RESOURCE_KEY, fetchNotificationSettings);
-  const hasSmartMeter = useHome().data?.contract?.meterType === 'smart';
+  const availability = getReminderAvailability(useHome().data?.contract);
+  const isAvailable = availability === 'available';
   const isOnline = useIsOnline();
 
   const [saveReminder, isSaving] = useAsyncAction(
@@ -50,12 +58,10 @@ export default function NotificationsScreen() {
             <SwitchRow
               label={t('profile.notifications.reminder')}
               caption={t(
-                hasSmartMeter
-                  ? 'profile.notifications.reminderNotNeeded'
-                  : 'profile.notifications.reminderCaption',
+                `profile.notifications.reminderCaption.${availability}`,
               )}
-              value={readingReminderEnabled && !hasSmartMeter}
-              isDisabled={hasSmartMeter || isSaving || !isOnline}
+              value={readingReminderEnabled && isAvailable}
+              isDisabled={!isAvailable || isSaving || !isOnline}
               onChange={saveReminder}
             />
           </Card>

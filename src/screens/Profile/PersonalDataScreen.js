@@ -1,4 +1,8 @@
-import { MAX_DETAIL_LENGTH, validateRequiredText } from '@arnika/domain';
+import {
+  isCancellable,
+  MAX_DETAIL_LENGTH,
+  validateRequiredText,
+} from '@arnika/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { saveName } from '../../api/profile';
@@ -76,7 +80,9 @@ export default function PersonalDataScreen({ navigation }) {
           />
         )}
       </ListGroup>
-      {contract && <Caption>{t('profile.personalData.movingNote')}</Caption>}
+      {contract && isCancellable(contract) && (
+        <Caption>{t('profile.personalData.movingNote')}</Caption>
+      )}
     </Screen>
   );
 }
