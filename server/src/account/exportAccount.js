@@ -18,6 +18,18 @@ import {
 
 const MAX_HOURLY_EXPORT_COUNT = 10;
 
+async function exportCoreData(db, customerId, now) {
+  const photos = await listCustomerPhotos(db, customerId);
+  return {
+    customer: await findCustomer(db, customerId),
+    notifications: await getNotificationSettings(db, customerId),
+    contracts: await listContracts(db, customerId, now),
+    deposits: await listCustomerDeposits(db, customerId),
+    readings: await listCustomerReadings(db, customerId),
+    photos: photos.map(photo => ({ ...photo, path: getPhotoPath(photo.id) })),
+  };
+}
+
 /** Everything that is stored about a customer (GDPR Art. 15 and 20). Photos are linked. */
 export async function exportAccount(context, customerId) {
   await enforceRateLimit(context, {
@@ -26,20 +38,15 @@ export async function exportAccount(context, customerId) {
     windowMs: HOUR_MS,
   });
   const { pool, config, clock } = context;
-  const photos = await listCustomerPhotos(pool, customerId);
-  return {
-    exportedAt: clock.now(),
-    customer: await findCustomer(pool, customerId),
-    notifications: await getNotificationSettings(pool, customerId),
-    contracts: await listContracts(pool, customerId, clock.now()),
-    deposits: await listCustomerDeposits(pool, customerId),
-    readings: await listCustomerReadings(pool, customerId),
-    photos: photos.map(photo => ({ ...photo, path: getPhotoPath(photo.id) })),
-    ...(await exportInvoiceData(pool, customerId)),
-    ...(await exportPaymentData(pool, customerId, config)),
-    ...(await exportRewardData(pool, customerId)),
-    ...(await exportDevicesData(pool, customerId)),
-    ...(await exportChatData(pool, customerId)),
-    ...(await exportConsumptionData(pool, customerId)),
-  };
+  const exportedAt = clock.now();
+  const sections = await Promise.all([
+    exportCoreData(pool, customerId, exportedAt),
+    exportInvoiceData(pool, customerId),
+    exportPaymentData(pool, customerId, config),
+    exportRewardData(pool, customerId),
+    exportDevicesData(pool, customerId),
+    exportChatData(pool, customerId),
+    exportConsumptionData(pool, customerId),
+  ]);
+  return Object.assign({ exportedAt }, ...sections);
 }
