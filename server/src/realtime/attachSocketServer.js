@@ -54,6 +54,7 @@ export async function attachSocketServer(app, context) {
   });
   limitConnectionRate(io, context.config);
   // Each socket would otherwise keep its HTTP upgrade request in memory.
+  // This must follow limitConnectionRate, which reads that request's address.
   io.engine.on('connection', connection => {
     connection.request = null;
   });

@@ -87,7 +87,7 @@ export default function DepositForm({ deposit, forecast }) {
         />
       )}
       {amountEur === deposit.amountEur ? (
-        <Caption>{t('deposit.nextDebit', debit)}</Caption>
+        <Caption>{t('deposit.nextDeposit', debit)}</Caption>
       ) : (
         <Button
           label={t('deposit.save', debit)}
